@@ -1,0 +1,77 @@
+import { userInfo } from 'node:os';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
+import pg from 'pg';
+import type { Db, Tables } from './sql';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_NAMED_STATEMENTS = 500;
+
+export interface Database {
+  databaseUrl: string;
+  pool: pg.Pool;
+  db: Db;
+}
+
+export function getConnectionConfig(databaseUrl: string): pg.ClientConfig {
+  // Like psql, default to the operating system's user. pg only consults $USER.
+  if (!new URL(databaseUrl).username) pg.defaults.user ??= userInfo().username;
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any of our queries.
+    options: '-c timezone=UTC -c jit=off',
+  };
+}
+
+/** Names parameterized statements, so that each connection parses and plans them once. */
+function nameStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  function getStatementName(text: string): string | undefined {
+    if (!names.has(text) && names.size < MAX_NAMED_STATEMENTS) {
+      names.set(text, `statement_${names.size}`);
+    }
+    return names.get(text);
+  }
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({
+          text,
+          values,
+          name: values.length > 0 ? getStatementName(text) : undefined,
+        });
+      // The cast drops the cursor overload, which Kysely uses only for streaming.
+      return {
+        query: query as unknown as PostgresPoolClient['query'],
+        release: () => client.release(),
+      };
+    },
+  };
+}
+
+export function connectDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({
+    ...getConnectionConfig(databaseUrl),
+    max: POOL_SIZE,
+    idleTimeoutMillis: 0,
+  });
+  // A lost connection fails its query and is replaced. An unhandled event would end the process.
+  const ignoreError = (): void => undefined;
+  pool.on('error', ignoreError).on('connect', (client) => client.on('error', ignoreError));
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: nameStatements(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { databaseUrl, pool, db };
+}

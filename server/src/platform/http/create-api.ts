@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { errorBodySchema } from '@kitesurf/domain/error';
+import fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { ApiError } from '../api-error';
+import { NO_CONTENT, type Api } from './api';
+import { handleError } from './error-handler';
+
+const MAX_BODY_BYTES = 64_000;
+const MAX_FRAME_BYTES = 8000;
+// Long enough for a 20 MB video on a weak connection.
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+
+export interface NetworkSettings {
+  /** Browser origins that may call the API and load media. */
+  allowedOrigins: string[];
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+}
+
+function setNoContentStatus(_: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  reply.code(204);
+  done();
+}
+
+function setCommonHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  reply.header('x-request-id', request.id).header('cache-control', 'no-store');
+  done();
+}
+
+/** Logs the route pattern, never the URL: query strings hold coordinates and search text. */
+function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  request.log.info(
+    {
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    },
+    'request',
+  );
+  done();
+}
+
+/** A Fastify instance with what every route shares, and no routes. */
+export async function createApi(
+  logger: FastifyBaseLogger,
+  { allowedOrigins, trustedProxies }: NetworkSettings,
+): Promise<Api> {
+  const api = fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(handleError);
+  api.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'Route not found');
+  });
+  api.addHook('onRoute', (route) => {
+    const response = route.schema?.response as object | undefined;
+    if (response === NO_CONTENT) route.preValidation = setNoContentStatus;
+    route.schema = { ...route.schema, response: { ...response, default: errorBodySchema } };
+  });
+  api.addHook('onRequest', setCommonHeaders);
+  api.addHook('onResponse', logResponse);
+
+  await api.register(helmet, {
+    crossOriginResourcePolicy: {
+      policy: allowedOrigins.length > 0 ? 'cross-origin' : 'same-origin',
+    },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: "'none'",
+        styleSrc: "'unsafe-inline'",
+        formAction: "'self'",
+        frameAncestors: "'none'",
+      },
+    },
+  });
+  if (allowedOrigins.length > 0) {
+    await api.register(cors, {
+      origin: allowedOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      maxAge: 7200,
+    });
+  }
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Kitesurf Community', version: '1' },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+      },
+      security: [{ bearer: [] }],
+    },
+    transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
+  });
+  return api;
+}
