@@ -1,0 +1,84 @@
+import { wrapLongitude, type Bounds } from '@kitesurf/domain/geo';
+import type { PageQuery } from '@kitesurf/domain/page';
+import type { SpotQuery } from '@kitesurf/domain/spot';
+import { bindViewer, type ViewerValues } from '../../access/viewer';
+import { isNearOrigin, locateOrigin, requireOrigin, type Origin } from '../../db/geo';
+import { prepareQuery, type BindParameter } from '../../db/prepared-query';
+import { matchesSearch } from '../../db/search';
+import { eb, type Db } from '../../db/sql';
+import { ApiError, requireFound } from '../../platform/api-error';
+import { isWithinBounds, selectSpotListJson, type SpotListRequest } from './nearby-spots';
+import { selectSpotPageJson } from './spot-page';
+
+/** The most frequent reads. Each is one statement whose JSON text goes to the client unparsed. */
+interface SpotReader {
+  readSpotPage(viewer: ViewerValues, spotId: string): Promise<string>;
+  /** Nearby spots, or with `q` the spots anywhere whose name matches. */
+  readSpotList(viewer: ViewerValues, query: SpotQuery): Promise<string>;
+  readSpotsInView(viewer: ViewerValues, query: Bounds & PageQuery): Promise<string>;
+}
+
+interface RowRange {
+  offset: number;
+  limit: number;
+}
+
+function parseRange({ cursor = '0', limit }: PageQuery): RowRange {
+  if (!/^\d{1,6}$/.test(cursor)) throw new ApiError('invalid_input', 'cursor is malformed');
+  return { offset: Number(cursor), limit };
+}
+
+function getCenter({ south, west, north, east }: Bounds): Origin {
+  const lngSpan = west <= east ? east - west : east - west + 360;
+  return { cityId: null, lat: (south + north) / 2, lng: wrapLongitude(west + lngSpan / 2) };
+}
+
+export function createSpotReader(db: Db): SpotReader {
+  const selectPage = prepareQuery(db, (bind: BindParameter<ViewerValues & { spotId: string }>) =>
+    db.selectNoFrom(selectSpotPageJson(bindViewer(bind), bind('spotId')).as('json')),
+  );
+  const selectNearby = prepareQuery(db, (bind: BindParameter<ViewerValues & Origin & RowRange>) => {
+    const origin = { cityId: bind('cityId'), lat: bind('lat'), lng: bind('lng') };
+    const request = {
+      viewer: bindViewer(bind),
+      origin,
+      filter: isNearOrigin('spots', origin),
+      offset: bind('offset'),
+      limit: bind('limit'),
+    };
+    return db.selectNoFrom(selectSpotListJson(request).as('json'));
+  });
+
+  async function selectFiltered(request: SpotListRequest): Promise<string> {
+    const { json } = await db
+      .selectNoFrom(selectSpotListJson(request).as('json'))
+      .executeTakeFirstOrThrow();
+    return json;
+  }
+
+  return {
+    async readSpotPage(viewer, spotId) {
+      const [row] = await selectPage({ ...viewer, spotId });
+      return requireFound(row?.json, 'spot');
+    },
+    async readSpotList(viewer, query) {
+      const origin = requireOrigin(query);
+      if (query.q) {
+        const filter = eb.and([
+          matchesSearch(eb.ref('spots.searchText'), query.q),
+          eb(locateOrigin(origin), 'is not', null),
+        ]);
+        return selectFiltered({ viewer, origin, filter, ...parseRange(query) });
+      }
+      const [row] = await selectNearby({ ...viewer, ...origin, ...parseRange(query) });
+      return requireFound(row, 'spot list').json;
+    },
+    readSpotsInView: (viewer, query) =>
+      selectFiltered({
+        viewer,
+        origin: getCenter(query),
+        filter: isWithinBounds(query),
+        ...parseRange(query),
+      }),
+  };
+}
