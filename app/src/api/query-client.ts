@@ -1,0 +1,63 @@
+import { DAY_MS } from '@kitesurf/domain/time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { hasErrorCode } from './app-error';
+import type { RiderStorage } from './rider-storage';
+import { serializeCache } from './saved-cache';
+
+const CACHE_LIFETIME_MS = 20 * DAY_MS;
+/** Increase it when a response changes shape, to discard what older versions cached. */
+const CACHE_VERSION = '1';
+
+export function createQueryClient(): QueryClient {
+  /** These refusals mean that the cached profile is out of date. */
+  function refreshProfileAfter(error: Error): void {
+    if (hasErrorCode(error, 'suspended', 'plus_required', 'forbidden')) {
+      void queryClient.invalidateQueries({ queryKey: ['/me'] });
+    }
+  }
+
+  const queryClient = new QueryClient({
+    mutationCache: new MutationCache({ onError: refreshProfileAfter }),
+    queryCache: new QueryCache({
+      onError(error, query) {
+        refreshProfileAfter(error);
+        // Saved data outlives a lost connection, but not the right to see it.
+        if (hasErrorCode(error, 'not_found', 'forbidden', 'plus_required')) {
+          query.setState({ data: undefined });
+        }
+      },
+    }),
+    defaultOptions: {
+      // With no connection a request fails at once, instead of pausing behind a skeleton.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        staleTime: 15_000,
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) =>
+          failureCount < 1 && hasErrorCode(error, 'network', 'unavailable'),
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  return queryClient;
+}
+
+/** Restores the saved cache and keeps saving it. Returns a function that stops saving. */
+export async function persistQueries(
+  queryClient: QueryClient,
+  storage: RiderStorage,
+): Promise<() => void> {
+  const [stopSaving, restoration] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeCache }),
+    maxAge: CACHE_LIFETIME_MS,
+    buster: CACHE_VERSION,
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  });
+  // An unreadable cache is discarded, and the app starts without one.
+  await restoration.catch(() => undefined);
+  return stopSaving;
+}

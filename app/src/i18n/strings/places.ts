@@ -1,0 +1,37 @@
+export const places = {
+  categories: {
+    all: ['All', 'Tudo'],
+    school: ['Schools', 'Escolas'],
+    instructor: ['Instructors', 'Instrutores'],
+    lodging: ['Lodging', 'Hospedagem'],
+    restaurant: ['Restaurants', 'Restaurantes'],
+    shop: ['Shops', 'Lojas'],
+    repair: ['Repairs', 'Oficinas'],
+    experience: ['Experiences', 'Experiências'],
+  },
+  category: {
+    school: ['School', 'Escola'],
+    instructor: ['Instructor', 'Instrutor'],
+    lodging: ['Lodging', 'Hospedagem'],
+    restaurant: ['Restaurant', 'Restaurante'],
+    shop: ['Shop', 'Loja'],
+    repair: ['Repair workshop', 'Oficina'],
+    experience: ['Experience', 'Experiência'],
+  },
+  categoryLabel: ['Category', 'Categoria'],
+  channels: {
+    whatsapp: ['WhatsApp', 'WhatsApp'],
+    phone: ['Phone', 'Telefone'],
+    website: ['Website', 'Site'],
+    email: ['Email', 'E-mail'],
+  },
+  empty: ['No places found', 'Nenhum lugar encontrado'],
+  emptyHint: [
+    'Try another category or city, or suggest one you know.',
+    'Tente outra categoria ou cidade, ou sugira um que você conhece.',
+  ],
+  near: ['Explore near', 'Explorar perto de'],
+  searchAll: ['Search places', 'Buscar lugares'],
+  searchIn: ['Search in {{category}}', 'Buscar em {{category}}'],
+  suggest: ['Suggest a place', 'Sugerir lugar'],
+} as const;
