@@ -1,0 +1,1 @@
+export { FollowedSpotsScreen as default } from '../screens/profile/followed-spots-screen';

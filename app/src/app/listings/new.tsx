@@ -1,0 +1,1 @@
+export { NewListingScreen as default } from '../../screens/gear/listing-form-screens';

@@ -1,0 +1,1 @@
+export { SuggestPlaceScreen as default } from '../../screens/explore/suggest-place-screen';

@@ -1,0 +1,1 @@
+export { SpotAccountsScreen as default } from '../../../screens/spots/spot-list-screens';

@@ -1,0 +1,1 @@
+export { SpotReportsScreen as default } from '../../../screens/spots/spot-list-screens';

@@ -1,0 +1,1 @@
+export { SpotSessionsScreen as default } from '../../../screens/spots/spot-list-screens';

@@ -1,0 +1,1 @@
+export { ShareForecastScreen as default } from '../../../screens/spots/share-forecast-screen';

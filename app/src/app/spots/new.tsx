@@ -1,0 +1,1 @@
+export { AddSpotScreen as default } from '../../screens/spots/add-spot-screen';

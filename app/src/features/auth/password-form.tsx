@@ -1,0 +1,50 @@
+import { passwordChangeSchema } from '@kitesurf/domain/auth';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWrite } from '../../api/mutations';
+import { TextField } from '../../forms/fields';
+import { useSchemaForm } from '../../forms/use-form';
+import { Button } from '../../ui/button';
+import { closeSheet } from '../../ui/sheet';
+import { showToast } from '../../ui/toast';
+import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from './credential-fields';
+
+export function PasswordForm(): ReactNode {
+  const { t } = useTranslation();
+  const { control, submitWith } = useSchemaForm(passwordChangeSchema, {
+    currentPassword: '',
+    password: '',
+  });
+  const change = useWrite(
+    (api, body: { currentPassword: string; password: string }) =>
+      api.POST('/auth/password', { body }),
+    {
+      onSuccess() {
+        closeSheet();
+        showToast(t('auth.passwordChanged'));
+      },
+    },
+  );
+  return (
+    <>
+      <TextField
+        {...PASSWORD_INPUT}
+        control={control}
+        name="currentPassword"
+        label={t('auth.currentPassword')}
+      />
+      <TextField
+        {...NEW_PASSWORD_INPUT}
+        control={control}
+        name="password"
+        label={t('auth.newPassword')}
+        hint={t('auth.passwordHint')}
+      />
+      <Button
+        label={t('auth.savePassword')}
+        isBusy={change.isPending}
+        onPress={submitWith(change.mutate)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Point } from '@kitesurf/domain/geo';
+import { t } from 'i18next';
+import { AppError } from '../../api/app-error';
+import type { Device, LocationService } from '../../device/device';
+import { askConfirmation } from '../../ui/dialogs';
+
+const POSITION_TIMEOUT_MS = 20_000;
+
+export function readPosition(
+  location: LocationService,
+  accuracy: 'approximate' | 'precise',
+): Promise<Point> {
+  return new Promise((resolve, reject) => {
+    const rejectAsUnavailable = (): void => reject(new AppError('location_unavailable'));
+    // The system waits for a satellite fix with no limit of its own.
+    const timer = setTimeout(rejectAsUnavailable, POSITION_TIMEOUT_MS);
+    void location
+      .getPosition(accuracy)
+      .then(resolve, rejectAsUnavailable)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** Rounded to about 1 km, which is all that a nearby search needs to reveal. */
+export async function readRoundedPosition(location: LocationService): Promise<Point> {
+  const { lat, lng } = await readPosition(location, 'approximate');
+  return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
+}
+
+/** After a refusal, shows `explanation` and offers the system's Settings. */
+export async function askForLocation(device: Device, explanation: string): Promise<boolean> {
+  if (await device.location.requestPermission()) return true;
+  askConfirmation({
+    title: t('cities.locationOff'),
+    message: explanation,
+    confirmLabel: t('common.openSettings'),
+    variant: 'primary',
+    onConfirm: () => void device.openSettings(),
+  });
+  return false;
+}

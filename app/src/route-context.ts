@@ -1,0 +1,2 @@
+/** Metro lists the route files here at build time. */
+export const routeContext = require.context('./app', true, /\.tsx$/);
