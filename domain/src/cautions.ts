@@ -25,6 +25,8 @@ export interface AssessedHour extends ForecastHour {
   isInRange: boolean;
   shoreAngle: ShoreAngle | null;
   cautions: Caution[];
+  /** The cautions that no exception covers for this rider. */
+  blockingCautions: Caution[];
   isGood: boolean;
 }
 
@@ -79,6 +81,7 @@ export function assessHour(
     dark: false,
   };
   const cautions = CAUTIONS.filter((caution) => isPresent[caution]);
+  const blockingCautions = cautions.filter((caution) => !isTolerated[caution]);
 
   return {
     ...hour,
@@ -87,12 +90,13 @@ export function assessHour(
     isInRange: isInRange(speedKn, range),
     shoreAngle,
     cautions,
+    blockingCautions,
     isGood:
       isInRange(speedKn, range) &&
       gustKn !== null &&
       fromDeg !== null &&
       !isAboveLevel(spot, rider) &&
-      cautions.every((caution) => isTolerated[caution]),
+      blockingCautions.length === 0,
   };
 }
 

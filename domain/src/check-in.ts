@@ -3,7 +3,7 @@ import { idSchema } from './fields';
 import { measureDistanceMetres, pointSchema, type Point } from './geo';
 import { addHours } from './time';
 
-const CHECK_IN_RADIUS_METRES = 1000;
+export const CHECK_IN_RADIUS_METRES = 1000;
 const OPENS_HOURS_BEFORE_START = 1;
 const CLOSES_HOURS_AFTER_START = 4;
 export const CHECK_IN_VISIBLE_HOURS = 4;

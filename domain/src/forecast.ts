@@ -106,7 +106,7 @@ export function getForecastHour(series: WindSeries, instant: Date): ForecastHour
     endsAt: addHours(startsAt, 1),
     speedKn: roundValue(series.speedKn[index]),
     gustKn: roundValue(series.gustKn[index]),
-    fromDeg: roundValue(series.fromDeg[index]),
+    fromDeg: series.fromDeg[index] ?? null,
   };
 }
 

@@ -1,6 +1,6 @@
 import {
   assessHours,
-  collectCautions,
+  CAUTIONS,
   isAboveLevel,
   type AssessedHour,
   type Caution,
@@ -109,7 +109,8 @@ function explainNoWindow(
 
   const rejectedHours = inRangeHours.filter((hour) => !hour.isGood);
   if (rejectedHours.length === 0) return 'too-short';
-  return collectCautions(rejectedHours)[0] ?? 'no-forecast';
+  const causes = rejectedHours.flatMap((hour) => hour.blockingCautions);
+  return CAUTIONS.find((caution) => causes.includes(caution)) ?? 'no-forecast';
 }
 
 export function assessDay(scenario: WindScenario, date: LocalDate): DayOutlook {
