@@ -3,9 +3,15 @@ import type { ExpoConfig } from 'expo/config';
 const {
   APP_ID = 'com.example.kitesurf',
   EAS_PROJECT_ID,
+  EAS_BUILD_PLATFORM,
   GOOGLE_MAPS_API_KEY,
+  GOOGLE_SERVICES_JSON,
 } = process.env as Partial<Record<string, string>>;
 const BRAND_COLOR = '#08707F';
+
+if (EAS_BUILD_PLATFORM === 'android' && !GOOGLE_MAPS_API_KEY) {
+  throw new Error('GOOGLE_MAPS_API_KEY must be set: without it, maps crash on Android');
+}
 
 const config: ExpoConfig = {
   name: 'Kitesurf Community',
@@ -34,6 +40,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/mark.png'),
       backgroundColor: BRAND_COLOR,
@@ -54,7 +61,10 @@ const config: ExpoConfig = {
         backgroundColor: BRAND_COLOR,
       },
     ],
-    ['expo-notifications', { icon: require.resolve('./assets/mark.png'), color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: require.resolve('./assets/mark.png'), color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',

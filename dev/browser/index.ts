@@ -23,6 +23,7 @@ start({
   sharing: browserSharing,
   notifications: createBrowserNotifications(),
   openSettings: () => Promise.resolve(alert("Allow location in the browser's site settings.")),
+  clearCachedFiles: () => Promise.resolve(),
   MapView: BrowserMap,
   DateTimeInput: BrowserDateTimeInput,
   billing: createLocalBilling(apiUrl),

@@ -30,7 +30,6 @@ export class Login {
       // Android cannot decrypt a store that was restored from another phone's backup.
       this.store.setState({ tokens: null });
     }
-    await this.revokeEndedLogin();
   }
 
   async signIn(tokens: Tokens): Promise<void> {
@@ -84,14 +83,15 @@ export class Login {
     }
   }
 
-  private async revokeEndedLogin(): Promise<void> {
+  /** Tells the server of a sign-out that it has not heard of yet. */
+  async revokeEndedLogin(): Promise<void> {
     try {
       const refreshToken = await this.secureStore.getItem(UNREVOKED_TOKEN_KEY);
       if (!refreshToken) return;
       await this.publicApi.POST('/auth/sign-out', { body: { refreshToken } });
       await this.secureStore.removeItem(UNREVOKED_TOKEN_KEY);
     } catch {
-      // The token stays stored, and the next start tries again.
+      // The token stays stored, for another attempt when the app is next active.
     }
   }
 }

@@ -1,67 +1,72 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { showErrorToast } from '../ui/toast';
 import type { ApiClient } from './client';
+import { updateOptimistically } from './optimistic-updates';
 import { useServices } from './services';
 
-// No write changes the first three, and the socket keeps messages current.
-const UNAFFECTED_PATHS: unknown[] = [
+// No write changes the others, and the socket keeps messages current.
+const UNAFFECTED_KEYS: unknown[] = [
+  'position',
   '/forecast',
   '/spots/{id}/tide',
   '/cities',
   '/threads/{id}/messages',
 ];
+const OPTIMISTIC_WRITES = { mutationKey: ['optimistic'], scope: { id: 'optimistic' } };
 
 interface WriteOptions<Input, Result> {
   /** Changes the cache before the request. The change is rolled back if the request fails. */
   updateCache?: (queryClient: QueryClient, input: Input) => void;
   onSuccess?: (result: Result, input: Input) => void;
+  /** For navigation: it follows `onSuccess`, unless the rider has left the screen or sheet. */
+  onDone?: (input: Input, result: Result) => void;
   /** Replaces the default toast. */
   onError?: (error: Error) => void;
 }
 
-/** Returns a function that restores the queries that `update` changed. */
-function updateReversibly(queryClient: QueryClient, update: () => void): () => void {
-  const snapshot = queryClient.getQueriesData({});
-  update();
-  const changed = snapshot.filter(
-    ([queryKey, data]) => queryClient.getQueryData(queryKey) !== data,
-  );
-  // A response that is already on its way would overwrite the update.
-  for (const [queryKey] of changed) void queryClient.cancelQueries({ queryKey, exact: true });
-  return () => changed.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
+export interface Write<Input = void> {
+  mutate: (input: Input) => void;
+  isPending: boolean;
+  variables: Input | undefined;
 }
 
 /** Cheap, because only the visible screen refetches. */
 export function invalidateEverything(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => !UNAFFECTED_PATHS.includes(queryKey[0]),
+    predicate: ({ queryKey }) => !UNAFFECTED_KEYS.includes(queryKey[0]),
   });
 }
 
 /** Every write marks every query as stale, so no list can miss a change. */
 export function useWrite<Input = void, Result = unknown>(
   write: (api: ApiClient, input: Input) => Promise<Result>,
-  { updateCache, onSuccess, onError = showErrorToast }: WriteOptions<Input, Result> = {},
-): UseMutationResult<Result, Error, Input, () => void> {
+  { updateCache, onSuccess, onDone, onError = showErrorToast }: WriteOptions<Input, Result> = {},
+): Write<Input> {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  const { mutate, isPending, variables } = useMutation({
     // Optimistic writes run in turn, so that two quick taps reach the server in order.
-    scope: updateCache && { id: 'optimistic' },
-    mutationFn: (input) => write(api, input),
-    onMutate: (input) => updateReversibly(queryClient, () => updateCache?.(queryClient, input)),
-    onSuccess,
-    onError(error, _, rollBack) {
-      rollBack?.();
+    ...(updateCache && OPTIMISTIC_WRITES),
+    mutationFn: (input: Input) => write(api, input),
+    onMutate: (input) =>
+      updateCache && updateOptimistically(queryClient, () => updateCache(queryClient, input)),
+    onSuccess(result, input, update) {
+      update?.confirm();
+      onSuccess?.(result, input);
+    },
+    onError(error, _, update) {
+      update?.rollBack();
       onError(error);
     },
-    onSettled: () => invalidateEverything(queryClient),
+    onSettled() {
+      // A refetch would erase the optimistic updates that are still pending, so the last one does it.
+      const pendingCount = queryClient.isMutating({ mutationKey: OPTIMISTIC_WRITES.mutationKey });
+      if (pendingCount === (updateCache ? 1 : 0)) invalidateEverything(queryClient);
+    },
   });
+  return {
+    isPending,
+    variables,
+    mutate: (input) => mutate(input, { onSuccess: (result) => onDone?.(input, result) }),
+  };
 }
-
-export type Write<Input = void, Result = unknown> = ReturnType<typeof useWrite<Input, Result>>;

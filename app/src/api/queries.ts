@@ -12,6 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { readData, type ApiClient } from './client';
+import { TRANSIENT_QUERY } from './query-client';
 import type { paths } from './schema';
 import { useServices } from './services';
 
@@ -84,7 +85,9 @@ export function usePagedQuery<Path extends keyof paths>(
   { origin, enabled, keepsPreviousItems }: PagedQueryOptions = {},
 ): PagedQuery<ItemOf<Path>> {
   const { api } = useServices();
+  const isSearch = params.query !== undefined && 'q' in params.query && params.query.q !== '';
   return useInfiniteQuery({
+    ...((isSearch || path === '/spot-outlooks/in-view') && TRANSIENT_QUERY),
     queryKey: [path, params, { pagedFrom: origin?.key ?? null }],
     queryFn: async ({ pageParam }) =>
       fetchBody<Page<ItemOf<Path>>>(api, path, {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@kitesurf/domain/time';
+import { DAY_MS, MINUTE_MS } from '@kitesurf/domain/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
@@ -9,6 +9,9 @@ import { serializeCache } from './saved-cache';
 const CACHE_LIFETIME_MS = 20 * DAY_MS;
 /** Increase it when a response changes shape, to discard what older versions cached. */
 const CACHE_VERSION = '1';
+
+/** Options for a query that is neither saved nor kept for long, such as a search or a map view. */
+export const TRANSIENT_QUERY = { gcTime: 5 * MINUTE_MS, meta: { isTransient: true } };
 
 export function createQueryClient(): QueryClient {
   /** These refusals mean that the cached profile is out of date. */
@@ -55,7 +58,9 @@ export async function persistQueries(
     persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeCache }),
     maxAge: CACHE_LIFETIME_MS,
     buster: CACHE_VERSION,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+    },
   });
   // An unreadable cache is discarded, and the app starts without one.
   await restoration.catch(() => undefined);

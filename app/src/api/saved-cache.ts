@@ -43,8 +43,8 @@ export function serializeCache(client: PersistedClient): string {
       },
     };
     const { length } = JSON.stringify(saved);
-    if (characterCount + length > MAX_SAVED_CHARACTERS) continue;
     characterCount += length;
+    if (characterCount > MAX_SAVED_CHARACTERS) break;
     queries.push(saved);
   }
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });

@@ -12,12 +12,16 @@ export interface SecureStore {
   removeItem(key: string): Promise<void>;
 }
 
+export interface Position extends Point {
+  accuracyMetres: number;
+}
+
 /** Foreground only, one reading at a time. */
 export interface LocationService {
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** An `approximate` position may be a few minutes old. */
-  getPosition(accuracy: 'approximate' | 'precise'): Promise<Point>;
+  getPosition(accuracy: 'approximate' | 'precise'): Promise<Position>;
 }
 
 export interface UploadRequest {
@@ -95,6 +99,8 @@ export interface Device {
   sharing: SharingService;
   notifications: NotificationService;
   openSettings(): Promise<void>;
+  /** Removes the pictures, picked files and exports that the signed-out rider left behind. */
+  clearCachedFiles(): Promise<void>;
   MapView: ComponentType<MapProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Without it, the app says that purchases are unavailable. */

@@ -1,11 +1,9 @@
 import { toNestErrors } from '@hookform/resolvers';
-import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
-import { useRiderScope } from '../api/rider-scope';
 import { describeIssue } from './describe-issue';
 
-type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
+export type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   /** A press handler that validates the form and passes the result to `onValid`. */
   submitWith: (onValid: (values: Output) => void) => () => void;
 };
@@ -34,30 +32,4 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     ...form,
     submitWith: (onValid) => () => void form.handleSubmit((values) => onValid(values))(),
   };
-}
-
-/**
- * A form that saves what the rider enters, and restores it after they leave or restart the app.
- * `presetValues` come from where the form was opened, and take precedence over the draft.
- */
-export function useDraftForm<Input extends FieldValues, Output>(
-  draftName: string,
-  schema: z.ZodType<Output, Input>,
-  defaultValues: NoInfer<Input>,
-  presetValues?: Partial<NoInfer<Input>>,
-): Form<Input, Output> & { discardDraft: () => void } {
-  const { storedValues } = useRiderScope();
-  const key = `draft:${draftName}`;
-  const draft = storedValues.getState()[key] as Partial<Input> | undefined;
-  const form = useSchemaForm(schema, { ...defaultValues, ...draft, ...presetValues });
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => storedValues.setState({ [key]: values }),
-      }),
-    [subscribe, storedValues, key],
-  );
-  return { ...form, discardDraft: () => storedValues.setState({ [key]: undefined }) };
 }

@@ -108,11 +108,12 @@ export function IconButton({
 
 export function FloatingButton({
   label,
+  icon = 'add',
   onPress,
-}: Pick<ButtonProps, 'label' | 'onPress'>): ReactNode {
+}: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>): ReactNode {
   return (
     <View style={styles.floating}>
-      <Button icon="add" label={label} onPress={onPress} />
+      <Button icon={icon} label={label} onPress={onPress} />
     </View>
   );
 }

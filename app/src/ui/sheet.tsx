@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { IconButton } from './button';
@@ -18,7 +18,7 @@ interface Sheet {
   isTall?: boolean;
 }
 
-// One modal whose content is replaced: iOS cannot present a modal while another is closing.
+// One modal, with no closing animation: iOS cannot present a modal while another is closing.
 const useSheetStore = create<{ sheet: Sheet | null }>(() => ({ sheet: null }));
 
 export function openSheet(sheet: Sheet): void {
@@ -35,7 +35,7 @@ export function SheetHost(): ReactNode {
   const { sheet } = useSheetStore();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const reducesMotion = useReducedMotion();
+
   const pathname = usePathname();
   useEffect(() => closeSheet, [pathname]);
 
@@ -46,7 +46,7 @@ export function SheetHost(): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={sheet.title}
-      animationType={reducesMotion ? 'none' : 'fade'}
+
       onRequestClose={closeSheet}
     >
       <KeyboardAvoidingView
@@ -54,7 +54,10 @@ export function SheetHost(): ReactNode {
         style={[styles.backdrop, { paddingTop: insets.top + 24 }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={closeSheet} />
-        <View style={[styles.sheet, sheet.isTall && styles.tall, { backgroundColor: colors.page }]}>
+        <Animated.View
+          entering={FadeInDown.duration(180)}
+          style={[styles.sheet, sheet.isTall && styles.tall, { backgroundColor: colors.page }]}
+        >
           <View style={styles.heading}>
             <Heading title={sheet.title}>
               <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
@@ -72,7 +75,7 @@ export function SheetHost(): ReactNode {
               {sheet.content}
             </Column>
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>

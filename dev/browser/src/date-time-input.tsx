@@ -15,7 +15,7 @@ export function BrowserDateTimeInput({
     <input
       type={mode}
       aria-label={label}
-      defaultValue={value}
+      value={value}
       min={minDate}
       max={maxDate}
       required

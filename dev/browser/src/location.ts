@@ -1,10 +1,10 @@
-import type { LocationService } from '@kitesurf/app/device/device';
-import type { Point } from '@kitesurf/domain/geo';
+import type { LocationService, Position } from '@kitesurf/app/device/device';
 
-function getPosition(): Promise<Point> {
+function getPosition(): Promise<Position> {
   return new Promise((resolve, reject) => {
     navigator.geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      ({ coords }) =>
+        resolve({ lat: coords.latitude, lng: coords.longitude, accuracyMetres: coords.accuracy }),
       reject,
       { maximumAge: 0 },
     );
@@ -18,6 +18,7 @@ async function hasPermission(): Promise<boolean> {
 export const browserLocation: LocationService = {
   hasPermission,
   // A browser prompts only when a position is requested.
-  requestPermission: () => getPosition().then(() => true, hasPermission),
+  requestPermission: async () =>
+    (await hasPermission()) || getPosition().then(() => true, hasPermission),
   getPosition,
 };

@@ -14,7 +14,9 @@ export const nativeLocation: LocationService = {
       recent ??
       (await Location.getCurrentPositionAsync({
         accuracy: isPrecise ? Location.Accuracy.High : Location.Accuracy.Balanced,
+        // Android's dialog pauses the app, and resuming refetches, so a list would reopen it forever.
+        mayShowUserSettingsDialog: isPrecise,
       }));
-    return { lat: coords.latitude, lng: coords.longitude };
+    return { lat: coords.latitude, lng: coords.longitude, accuracyMetres: coords.accuracy ?? 0 };
   },
 };

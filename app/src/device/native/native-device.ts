@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import type { Device } from '../device';
+import { clearCachedFiles } from './cached-files';
 import { NativeDateTimeInput } from './date-time-input';
 import { nativeLocation } from './location';
 import { NativeMap } from './map';
@@ -23,6 +24,7 @@ export function createNativeDevice(): Device {
     sharing: nativeSharing,
     notifications: createNativeNotifications(),
     openSettings: () => Linking.openSettings(),
+    clearCachedFiles,
     MapView: NativeMap,
     DateTimeInput: NativeDateTimeInput,
   };

@@ -19,7 +19,7 @@ export function PasswordForm(): ReactNode {
     (api, body: { currentPassword: string; password: string }) =>
       api.POST('/auth/password', { body }),
     {
-      onSuccess() {
+      onDone() {
         closeSheet();
         showToast(t('auth.passwordChanged'));
       },

@@ -3,7 +3,7 @@ import { getLocalTime } from '@kitesurf/domain/local-time';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -111,9 +111,13 @@ export function ChatView({ threadId, timeZone, readOnlyFooter }: ChatViewProps):
         {rows.length > 0 ? (
           <MessageList rows={rows} timeZone={timeZone} onStartReached={loadOlderMessages} />
         ) : (
-          <QueryView query={query}>
-            {() => <EmptyState icon="chat" title={t('chat.empty')} />}
-          </QueryView>
+          <ScrollView tabIndex={0} keyboardDismissMode="on-drag">
+            <QueryView
+              query={{ data: query.data, error: query.failureReason, refetch: query.refetch }}
+            >
+              {() => <EmptyState icon="chat" title={t('chat.empty')} />}
+            </QueryView>
+          </ScrollView>
         )}
       </Column>
       <TypingIndicator threadId={threadId} />

@@ -3,15 +3,15 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readData, type Schema } from '../../api/client';
+import { readData } from '../../api/client';
 import { useWrite, type Write } from '../../api/mutations';
 import { buildQueryKey, usePagedQuery } from '../../api/queries';
 import { IconButton } from '../../ui/button';
 
-export function useOpenDirectThread(): Write<NewDirectThread, Schema<'DirectThread'>> {
+export function useOpenDirectThread(): Write<NewDirectThread> {
   const queryClient = useQueryClient();
   return useWrite((api, body: NewDirectThread) => readData(api.POST('/direct-threads', { body })), {
-    onSuccess(thread) {
+    onDone(_, thread) {
       queryClient.setQueryData(
         buildQueryKey('/direct-threads/{id}', { path: { id: thread.id } }),
         thread,

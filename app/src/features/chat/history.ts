@@ -7,6 +7,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { hasErrorCode } from '../../api/app-error';
 import { readData, type ApiClient } from '../../api/client';
 import { useServices } from '../../api/services';
 
@@ -51,6 +52,8 @@ export function useHistory(threadId: string): {
     queryKey,
     // Structural sharing compares by index, so one new message would copy, and re-render, all rows.
     structuralSharing: false,
+    // Giving up would leave a gap below the next live message.
+    retry: (_, error) => !hasErrorCode(error, 'not_found', 'invalid_input'),
     // The newest page replaces the cache, which may hold messages that have since been hidden.
     async queryFn() {
       const knownSequence = getCachedMessages()[0]?.sequence ?? 0;

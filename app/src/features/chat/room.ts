@@ -24,8 +24,10 @@ async function reloadHistory(queryClient: QueryClient, threadId: string): Promis
 /** Keeps a thread live: subscribes first, then catches up, and does both again after a reconnection. */
 export function useRoom(threadId: string, canJoin: boolean): void {
   const { socket, queryClient, outbox } = useRiderScope();
+  // A thread can be open twice in the stack, and the socket has one subscription for both.
+  const isLive = useIsFocused() && canJoin;
   useEffect(() => {
-    if (!canJoin) return undefined;
+    if (!isLive) return undefined;
     let hasJoined = false;
 
     async function catchUp(): Promise<void> {
@@ -57,7 +59,7 @@ export function useRoom(threadId: string, canJoin: boolean): void {
       unsubscribe();
       socket.send({ type: 'leave', threadId });
     };
-  }, [socket, queryClient, outbox, threadId, canJoin]);
+  }, [socket, queryClient, outbox, threadId, isLive]);
 }
 
 export function useReadMarker(threadId: string, newestSequence: number | undefined): void {

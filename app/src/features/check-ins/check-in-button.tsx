@@ -1,3 +1,4 @@
+import { CHECK_IN_RADIUS_METRES } from '@kitesurf/domain/check-in';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../api/app-error';
@@ -9,7 +10,7 @@ import { formatDayAndTime, formatNumber } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { showMessage } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
-import { askForLocation, readPosition } from '../cities/position';
+import { askForLocation, offerLocationSettings, readPosition } from '../cities/position';
 
 function describeRefusal(error: Error, spot: Schema<'Spot'>): string {
   if (hasErrorCode(error, 'check_in_too_far')) {
@@ -39,7 +40,11 @@ export function CheckInButton({ spot, sessionId, isCheckedIn }: CheckInButtonPro
   const checkIn = useWrite(
     async (api) => {
       if (!(await askForLocation(device, t('checkIn.locationReason')))) return;
-      const position = await readPosition(device.location, 'precise');
+      const { accuracyMetres, ...position } = await readPosition(device.location, 'precise');
+      if (accuracyMetres > CHECK_IN_RADIUS_METRES) {
+        offerLocationSettings(device, t('checkIn.imprecise'));
+        return;
+      }
       await api.PUT('/me/check-in', { body: { ...position, spotId: spot.id, sessionId } });
       showToast(t('checkIn.done', { spot: spot.name }));
     },

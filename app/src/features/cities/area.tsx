@@ -1,3 +1,4 @@
+import type { Point } from '@kitesurf/domain/geo';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Schema } from '../../api/client';
 import { useMe } from '../../api/me';
 import type { Origin } from '../../api/queries';
+import { TRANSIENT_QUERY } from '../../api/query-client';
 import { useStoredValue } from '../../api/rider-scope';
 import { useDevice } from '../../api/services';
 import { Icon } from '../../ui/icon';
@@ -58,8 +60,23 @@ export function useArea(): Area {
       if (!(await askForLocation(device, t('cities.locationReason')))) return;
       await permission.refetch();
       setChoice('near-me');
+      closeSheet();
     },
   };
+}
+
+/** Where a map of the area starts. It is null while the rider's position is being read. */
+export function useAreaCenter(): Point | null {
+  const { location } = useDevice();
+  const { city, isNearMe } = useArea();
+  const position = useQuery({
+    ...TRANSIENT_QUERY,
+    queryKey: ['position'],
+    queryFn: () => readRoundedPosition(location),
+    enabled: isNearMe,
+    refetchOnWindowFocus: false,
+  });
+  return isNearMe && !position.isError ? (position.data ?? null) : city;
 }
 
 function AreaShortcuts(): ReactNode {
@@ -71,10 +88,7 @@ function AreaShortcuts(): ReactNode {
       <ListRow
         icon="locate"
         title={t(area.hasLocationPermission ? 'cities.nearMe' : 'cities.allowLocation')}
-        onPress={() => {
-          closeSheet();
-          void area.selectNearMe();
-        }}
+        onPress={() => void area.selectNearMe()}
       />
       <CityRow
         city={me.city}

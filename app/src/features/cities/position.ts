@@ -1,7 +1,7 @@
 import type { Point } from '@kitesurf/domain/geo';
 import { t } from 'i18next';
 import { AppError } from '../../api/app-error';
-import type { Device, LocationService } from '../../device/device';
+import type { Device, LocationService, Position } from '../../device/device';
 import { askConfirmation } from '../../ui/dialogs';
 
 const POSITION_TIMEOUT_MS = 20_000;
@@ -9,7 +9,7 @@ const POSITION_TIMEOUT_MS = 20_000;
 export function readPosition(
   location: LocationService,
   accuracy: 'approximate' | 'precise',
-): Promise<Point> {
+): Promise<Position> {
   return new Promise((resolve, reject) => {
     const rejectAsUnavailable = (): void => reject(new AppError('location_unavailable'));
     // The system waits for a satellite fix with no limit of its own.
@@ -27,9 +27,7 @@ export async function readRoundedPosition(location: LocationService): Promise<Po
   return { lat: Number(lat.toFixed(2)), lng: Number(lng.toFixed(2)) };
 }
 
-/** After a refusal, shows `explanation` and offers the system's Settings. */
-export async function askForLocation(device: Device, explanation: string): Promise<boolean> {
-  if (await device.location.requestPermission()) return true;
+export function offerLocationSettings(device: Device, explanation: string): void {
   askConfirmation({
     title: t('cities.locationOff'),
     message: explanation,
@@ -37,5 +35,11 @@ export async function askForLocation(device: Device, explanation: string): Promi
     variant: 'primary',
     onConfirm: () => void device.openSettings(),
   });
-  return false;
+}
+
+/** After a refusal, shows `explanation` and offers the system's Settings. */
+export async function askForLocation(device: Device, explanation: string): Promise<boolean> {
+  const isGranted = await device.location.requestPermission();
+  if (!isGranted) offerLocationSettings(device, explanation);
+  return isGranted;
 }

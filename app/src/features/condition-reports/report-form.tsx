@@ -4,18 +4,18 @@ import {
   WATER_STATES,
   type NewConditionReport,
 } from '@kitesurf/domain/condition-report';
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../api/mutations';
+import { DraftNotice } from '../../forms/draft-notice';
 import { ChoiceField, TextField } from '../../forms/fields';
 import { acceptTypedNumber, requireChoice } from '../../forms/schemas';
-import { useDraftForm } from '../../forms/use-form';
+import { useCreationForm } from '../../forms/use-draft-form';
 import { Button } from '../../ui/button';
 import { closeSheet } from '../../ui/sheet';
 
 const { windKn, water, crowd } = newConditionReportSchema.shape;
-const formSchema = newConditionReportSchema.extend({
+const formSchema = newConditionReportSchema.omit({ id: true }).extend({
   windKn: acceptTypedNumber(windKn),
   water: requireChoice(water),
   crowd: requireChoice(crowd),
@@ -23,8 +23,7 @@ const formSchema = newConditionReportSchema.extend({
 
 export function ReportForm({ spotId }: { spotId: string }): ReactNode {
   const { t } = useTranslation();
-  const form = useDraftForm(`report:${spotId}`, formSchema, {
-    id: randomUUID(),
+  const form = useCreationForm(`report:${spotId}`, formSchema, {
     windKn: '',
     water: null,
     crowd: null,
@@ -34,15 +33,14 @@ export function ReportForm({ spotId }: { spotId: string }): ReactNode {
     (api, body: NewConditionReport) =>
       api.POST('/spots/{id}/condition-reports', { params: { path: { id: spotId } }, body }),
     {
-      onSuccess() {
-        form.discardDraft();
-        closeSheet();
-      },
+      onSuccess: form.forgetDraft,
+      onDone: closeSheet,
     },
   );
   const { control } = form;
   return (
     <>
+      <DraftNotice form={form} />
       <TextField control={control} name="windKn" label={t('reports.wind')} inputMode="numeric" />
       <ChoiceField
         control={control}

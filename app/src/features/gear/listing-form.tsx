@@ -5,10 +5,10 @@ import {
   LISTING_MODES,
   LISTING_SPORTS,
   MAX_LISTING_PHOTOS,
-  newListingSchema,
+  listingFieldsSchema,
+  type ListingFields,
   type NewListing,
 } from '@kitesurf/domain/listing';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,6 +17,7 @@ import type * as z from 'zod';
 import type { Schema } from '../../api/client';
 import { useMe, type Me } from '../../api/me';
 import { useWrite } from '../../api/mutations';
+import { DraftNotice } from '../../forms/draft-notice';
 import { ChoiceField, TextField } from '../../forms/fields';
 import {
   acceptOptionalText,
@@ -24,15 +25,15 @@ import {
   acceptTypedPrice,
   toNumberText,
 } from '../../forms/schemas';
-import { useDraftForm } from '../../forms/use-form';
+import { useCreationForm } from '../../forms/use-draft-form';
 import { formatAmount } from '../../i18n/format';
 import { FormBody, goBack } from '../../ui/screen';
 import { CityField } from '../cities/city-search';
 import { PhotoListInput } from '../media/photo-list-input';
 import { SaveButton } from '../media/upload-button';
 
-const { shape } = newListingSchema;
-const formSchema = newListingSchema
+const { shape } = listingFieldsSchema;
+const formSchema = listingFieldsSchema
   .omit({ cityId: true })
   .extend({
     city: citySchema,
@@ -40,7 +41,7 @@ const formSchema = newListingSchema
     year: acceptTypedNumber(shape.year),
     whatsapp: acceptOptionalText(shape.whatsapp),
   })
-  .transform(({ city, ...fields }): NewListing => ({ ...fields, cityId: city.id }));
+  .transform(({ city, ...fields }): ListingFields => ({ ...fields, cityId: city.id }));
 
 function getInitialValues(
   listing: Schema<'Listing'> | undefined,
@@ -55,7 +56,6 @@ function getInitialValues(
     };
   }
   return {
-    id: randomUUID(),
     title: '',
     mode: 'sale',
     sport,
@@ -75,7 +75,7 @@ function getInitialValues(
 /** Edits `listing`, or posts a new one. */
 export function ListingForm({ listing }: { listing?: Schema<'Listing'> }): ReactNode {
   const { t } = useTranslation();
-  const form = useDraftForm(
+  const form = useCreationForm(
     `listing:${listing?.id ?? 'new'}`,
     formSchema,
     getInitialValues(listing, useMe()),
@@ -88,8 +88,8 @@ export function ListingForm({ listing }: { listing?: Schema<'Listing'> }): React
         ? api.PUT('/listings/{id}', { params: { path: { id: listing.id } }, body })
         : api.POST('/listings', { body }),
     {
-      onSuccess(_, { id }) {
-        form.discardDraft();
+      onSuccess: form.forgetDraft,
+      onDone({ id }) {
         if (listing) goBack();
         else router.replace(`/listings/${id}`);
       },
@@ -105,6 +105,7 @@ export function ListingForm({ listing }: { listing?: Schema<'Listing'> }): React
         />
       }
     >
+      <DraftNotice form={form} />
       <PhotoListInput
         photoIds={photoIds}
         maxCount={MAX_LISTING_PHOTOS}

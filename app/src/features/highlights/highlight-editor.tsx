@@ -9,6 +9,7 @@ import { useMe } from '../../api/me';
 import { useWrite } from '../../api/mutations';
 import { buildQueryKey } from '../../api/queries';
 import { IconButton } from '../../ui/button';
+import { askConfirmation } from '../../ui/dialogs';
 import { Column, Panel } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MediaPreview, MediaViewer } from '../media/media-tile';
@@ -44,7 +45,8 @@ function DraggableStrip({
             role="button"
             aria-label={describeHighlight(item, index)}
             onTap={() => onOpen(item.id)}
-            onAccessibilityTap={() => onOpen(item.id)}
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={() => onOpen(item.id)}
           >
             <MediaPreview media={item} size={HIGHLIGHT_SIZE} />
           </Sortable.Touchable>
@@ -87,6 +89,19 @@ export function HighlightEditor({ highlights }: { highlights: Highlight[] }): Re
     reorder.mutate(ordered);
   }
 
+  function confirmRemoval({ id }: Highlight): void {
+    setOpenId(null);
+    // After a frame, because iOS presents a modal only once the previous one has gone.
+    requestAnimationFrame(() =>
+      askConfirmation({
+        title: t('profile.highlights.title'),
+        message: t('common.cannotUndo'),
+        confirmLabel: t('common.remove'),
+        onConfirm: () => remove.mutate(id),
+      }),
+    );
+  }
+
   const remainingCount = MAX_HIGHLIGHT_COUNT - highlights.length;
   return (
     <Panel
@@ -118,7 +133,7 @@ export function HighlightEditor({ highlights }: { highlights: Highlight[] }): Re
                 variant="danger"
                 icon="delete"
                 label={t('common.remove')}
-                onPress={() => remove.mutate(openHighlight.id)}
+                onPress={() => confirmRemoval(openHighlight)}
               />
               <Column grows />
               <IconButton

@@ -1,4 +1,6 @@
 import type { Highlight as MediaItem } from '@kitesurf/domain/media';
+import { useEventListener } from 'expo';
+import { StatusBar } from 'expo-status-bar';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { useServices } from '../../api/services';
 import { IconButton } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { FIXED_COLORS, PAGE_MARGIN, RADII } from '../../ui/theme';
+import { showToast, ToastHost } from '../../ui/toast';
 import { Touchable } from '../../ui/touchable';
 import { useMediaUrl } from './media-url';
 import { Photo, Picture } from './picture';
@@ -18,12 +21,16 @@ interface MediaProps {
 }
 
 function Video({ media, isPrivate }: MediaProps): ReactNode {
+  const { t } = useTranslation();
   const { login } = useServices();
   const player = useVideoPlayer({
     uri: useMediaUrl()(media.id, 'full'),
     headers: isPrivate ? { authorization: `Bearer ${login.accessToken}` } : undefined,
   });
   useEffect(() => player.play(), [player]);
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') showToast(t('media.unplayable'));
+  });
   return <VideoView player={player} contentFit="contain" style={styles.video} />;
 }
 
@@ -71,6 +78,8 @@ export function MediaViewer({
           )}
         </Column>
       </Column>
+      <StatusBar style="light" />
+      <ToastHost />
     </Modal>
   );
 }

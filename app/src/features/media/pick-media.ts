@@ -1,6 +1,7 @@
 import { isVideoTooLong, MAX_VIDEO_SECONDS, type MediaKind } from '@kitesurf/domain/media';
 import * as ImagePicker from 'expo-image-picker';
 import { AppError } from '../../api/app-error';
+import { showErrorToast } from '../../ui/toast';
 
 export interface PickRequest {
   source: 'photos' | 'photos-and-videos' | 'selfie';
@@ -35,11 +36,11 @@ async function launchPicker({
 /** Empty if the rider cancels. */
 export async function pickMedia(request: PickRequest): Promise<PickedFile[]> {
   const { assets } = await launchPicker(request);
-  return (assets ?? []).slice(0, request.maxCount ?? 1).map(({ uri, type, duration }) => {
+  return (assets ?? []).slice(0, request.maxCount ?? 1).flatMap(({ uri, type, duration }) => {
     // Checked here too, to spare the rider a long upload. Phones give the duration in milliseconds.
-    if (duration && isVideoTooLong(duration / 1000)) {
-      throw new AppError('video_too_long', { limit: MAX_VIDEO_SECONDS });
-    }
-    return { uri, kind: type === 'video' ? 'video' : 'photo' };
+    if (!duration || !isVideoTooLong(duration / 1000))
+      return { uri, kind: type === 'video' ? 'video' : 'photo' };
+    showErrorToast(new AppError('video_too_long', { limit: MAX_VIDEO_SECONDS }));
+    return [];
   });
 }

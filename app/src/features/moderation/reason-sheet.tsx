@@ -20,7 +20,7 @@ interface ReasonRequest {
 function ReasonForm({ label, submit, onDone }: ReasonRequest): ReactNode {
   const { control, submitWith } = useSchemaForm(formSchema, { reason: '' });
   const decision = useWrite(submit, {
-    onSuccess() {
+    onDone() {
       closeSheet();
       onDone?.();
     },

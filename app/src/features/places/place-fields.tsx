@@ -1,7 +1,10 @@
 import { CONTACT_CHANNELS } from '@kitesurf/domain/contact';
 import { pointSchema, type Point } from '@kitesurf/domain/geo';
-import { newPlaceSchema, PLACE_CATEGORIES, type NewPlace } from '@kitesurf/domain/place';
-import { randomUUID } from 'expo-crypto';
+import {
+  placeFieldsSchema,
+  PLACE_CATEGORIES,
+  type PlaceFields as PlaceValues,
+} from '@kitesurf/domain/place';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +17,8 @@ import { PhotoInput } from '../media/photo-list-input';
 
 const INPUT_MODES = { whatsapp: 'tel', phone: 'tel', website: 'url', email: 'email' } as const;
 
-const { shape } = newPlaceSchema;
-export const placeFormSchema = newPlaceSchema
+const { shape } = placeFieldsSchema;
+export const placeFormSchema = placeFieldsSchema
   .omit({ lat: true, lng: true })
   .extend({
     category: requireChoice(shape.category),
@@ -25,12 +28,11 @@ export const placeFormSchema = newPlaceSchema
     website: acceptOptionalText(shape.website),
     email: acceptOptionalText(shape.email),
   })
-  .transform(({ point, ...fields }): NewPlace => ({ ...fields, ...point }));
+  .transform(({ point, ...fields }): PlaceValues => ({ ...fields, ...point }));
 type PlaceFormValues = z.input<typeof placeFormSchema>;
 
-export function toPlaceFormValues(place?: NewPlace): PlaceFormValues {
+export function toPlaceFormValues(place?: PlaceValues): PlaceFormValues {
   return {
-    id: place?.id ?? randomUUID(),
     name: place?.name ?? '',
     category: place?.category ?? null,
     description: place?.description ?? '',
@@ -47,7 +49,7 @@ export function PlaceFields({
   control,
   mapCenter,
 }: {
-  control: Control<PlaceFormValues, unknown, NewPlace>;
+  control: Control<PlaceFormValues, unknown, PlaceValues>;
   mapCenter: Point;
 }): ReactNode {
   const { t } = useTranslation();

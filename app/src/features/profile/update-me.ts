@@ -7,7 +7,10 @@ import { buildQueryKey } from '../../api/queries';
 const ME_KEY = buildQueryKey('/me', {});
 
 /** The change shows everywhere at once, because every screen reads the one cached profile. */
-export function useUpdateMe(onSaved?: () => void): Write<RiderUpdate, Schema<'Me'>> {
+export function useUpdateMe({
+  onSuccess,
+  onDone,
+}: { onSuccess?: () => void; onDone?: () => void } = {}): Write<RiderUpdate> {
   const queryClient = useQueryClient();
   return useWrite((api, body: RiderUpdate) => readData(api.PATCH('/me', { body })), {
     updateCache: (_, changes) =>
@@ -15,7 +18,8 @@ export function useUpdateMe(onSaved?: () => void): Write<RiderUpdate, Schema<'Me
     onSuccess(me) {
       // A later change that is still pending would be overwritten by this older profile.
       if (queryClient.isMutating() === 1) queryClient.setQueryData(ME_KEY, me);
-      onSaved?.();
+      onSuccess?.();
     },
+    onDone,
   });
 }

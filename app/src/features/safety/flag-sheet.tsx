@@ -12,7 +12,7 @@ import { useMe } from '../../api/me';
 import { useWrite } from '../../api/mutations';
 import { ChoiceField, TextField } from '../../forms/fields';
 import { requireChoice } from '../../forms/schemas';
-import { useDraftForm } from '../../forms/use-form';
+import { useDraftForm } from '../../forms/use-draft-form';
 import { Button, IconButton } from '../../ui/button';
 import type { MenuItem } from '../../ui/dialogs';
 import { SwitchRow } from '../../ui/input';
@@ -38,10 +38,12 @@ function FlagForm({ targetType, targetId, author, onFlagged }: FlagRequest): Rea
   const block = useBlockRider();
   const flag = useWrite((api, body: NewFlag) => api.POST('/flags', { body }), {
     updateCache: () => pruneCachedLists(queryClient, targetId),
-    onSuccess() {
-      form.discardDraft();
+    onDone() {
       closeSheet();
       onFlagged?.();
+    },
+    onSuccess() {
+      form.forgetDraft();
       dropCachedPages(queryClient, targetId);
       showToast(t('safety.reported'));
       if (author && blocksAuthor) block.mutate(author);

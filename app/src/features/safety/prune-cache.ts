@@ -37,7 +37,8 @@ export function pruneCachedLists(queryClient: QueryClient, id: string): void {
 
 /** Drops the cached pages that still mention `id`, such as a profile, a listing or the inbox. */
 export function dropCachedPages(queryClient: QueryClient, id: string): void {
-  void queryClient.resetQueries({
+  // Removed without a refetch, because the screen that shows such a page is about to close.
+  queryClient.removeQueries({
     predicate: ({ state }) => JSON.stringify(state.data ?? null).includes(id),
   });
 }

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readData, type Schema } from '../../api/client';
+import type { Schema } from '../../api/client';
 import { useMe } from '../../api/me';
 import { useWrite } from '../../api/mutations';
 import { useDevice } from '../../api/services';
 import { Button, IconButton } from '../../ui/button';
 import { MenuButton } from '../../ui/dialogs';
+import { openExternalUrl } from '../../ui/external-url';
 import { goBack } from '../../ui/screen';
 import { closeSheet } from '../../ui/sheet';
 import { showErrorToast, showToast } from '../../ui/toast';
@@ -25,7 +26,7 @@ export function InviteForm({ session }: { session: Schema<'Session'> }): ReactNo
         body: { inviteeIds: invitees.map(({ id }) => id) },
       }),
     {
-      onSuccess() {
+      onDone() {
         closeSheet();
         showToast(t('sessions.invitesSent'));
       },
@@ -56,12 +57,16 @@ export function SessionMenu({ session }: { session: Schema<'Session'> }): ReactN
   const confirmCancellation = useConfirmCancellation(id);
   const isHost = useMe().id === host?.id;
   const isOpen = session.status === 'scheduled';
-  const addToCalendar = useWrite(async (api) => {
-    const { text } = await readData(
-      api.GET('/sessions/{id}/calendar', { params: { path: { id } } }),
-    );
-    await sharing.shareTextFile({ name: 'session.ics', mimeType: 'text/calendar', text });
-  });
+  function addToCalendar(): void {
+    // The phone's browser hands a calendar file to the calendar app. The share sheet does not.
+    const query = new URLSearchParams({
+      name: spot.name,
+      startsAt: session.startsAt,
+      lat: String(spot.lat),
+      lng: String(spot.lng),
+    });
+    openExternalUrl(`${apiUrl}/s/${id}/event.ics?${query.toString()}`);
+  }
   return (
     <>
       <IconButton
@@ -80,7 +85,7 @@ export function SessionMenu({ session }: { session: Schema<'Session'> }): ReactN
           isOpen && {
             label: t('sessions.addToCalendar'),
             icon: 'calendarAdd',
-            onPress: addToCalendar.mutate,
+            onPress: addToCalendar,
           },
           isOpen &&
             isHost && {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../api/client';
 import { useWrite } from '../../api/mutations';
 import { TextField } from '../../forms/fields';
-import { useDraftForm } from '../../forms/use-form';
+import { useDraftForm } from '../../forms/use-draft-form';
 import { formatAge } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { askConfirmation } from '../../ui/dialogs';
@@ -38,15 +38,14 @@ function AccountForm({ page }: { page: Schema<'SpotPage'> }): ReactNode {
   const form = useDraftForm(`account:${page.spot.id}`, spotAccountFieldsSchema, {
     text: page.ownAccountText ?? '',
   });
-  function onSuccess(): void {
-    form.discardDraft();
-    closeSheet();
-  }
+
   const save = useWrite(
     (api, body: { text: string }) => api.PUT('/spots/{id}/account', { params, body }),
-    { onSuccess },
+    { onSuccess: form.forgetDraft, onDone: closeSheet },
   );
-  const remove = useWrite((api) => api.DELETE('/spots/{id}/account', { params }), { onSuccess });
+  const remove = useWrite((api) => api.DELETE('/spots/{id}/account', { params }), {
+    onSuccess: form.forgetDraft,
+  });
   const confirmRemoval = (): void =>
     askConfirmation({
       title: t('spotAccounts.remove'),

@@ -1,9 +1,13 @@
 import { getCompassDegrees, getCompassPoint } from '@kitesurf/domain/compass';
 import type { Point } from '@kitesurf/domain/geo';
 import { LEVELS, SPORTS, type Sport } from '@kitesurf/domain/rider';
-import { DUPLICATE_SPOT_RADIUS_METRES, FACILITIES, type NewSpot } from '@kitesurf/domain/spot';
+import {
+  DUPLICATE_SPOT_RADIUS_METRES,
+  FACILITIES,
+  type SpotFields as SpotValues,
+} from '@kitesurf/domain/spot';
 import type { ReactNode } from 'react';
-import { Controller, useController, useWatch, type Control } from 'react-hook-form';
+import { Controller, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/queries';
 import { ChoiceField, MultiChoiceField, TextField } from '../../forms/fields';
@@ -18,10 +22,10 @@ import { CompassRose } from './compass-rose';
 import type { SpotFormValues } from './spot-form-schema';
 
 interface SpotFieldsProps {
-  control: Control<SpotFormValues, unknown, NewSpot>;
+  control: Control<SpotFormValues, unknown, SpotValues>;
 }
 
-function DuplicateWarning({ spotId, point }: { spotId: string; point: Point }): ReactNode {
+function DuplicateWarning({ spotId, point }: { spotId?: string; point: Point }): ReactNode {
   const { t } = useTranslation();
   const { data } = useApiQuery('/spots', { query: { ...point, limit: 2 } });
   const neighbour = data?.items.find(
@@ -91,9 +95,9 @@ function SportFields({ control, sport }: SpotFieldsProps & { sport: Sport }): Re
   );
 }
 
-export function SpotFields({ control }: SpotFieldsProps): ReactNode {
+export function SpotFields({ control, spotId }: SpotFieldsProps & { spotId?: string }): ReactNode {
   const { t } = useTranslation();
-  const spotId = useWatch({ control, name: 'id' });
+
   const { field: point } = useController({ control, name: 'point' });
   const { field: bearing } = useController({ control, name: 'shoreBearing' });
   const bearingPoints = bearing.value === null ? [] : [getCompassPoint(bearing.value)];

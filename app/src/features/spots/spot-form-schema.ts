@@ -1,7 +1,6 @@
 import { pointSchema, type Point } from '@kitesurf/domain/geo';
 import { levelSchema, type Sport } from '@kitesurf/domain/rider';
-import { newSpotSchema, windRangeSchema, type NewSpot } from '@kitesurf/domain/spot';
-import { randomUUID } from 'expo-crypto';
+import { spotFieldsSchema, windRangeSchema, type SpotFields } from '@kitesurf/domain/spot';
 import * as z from 'zod';
 import { acceptTypedNumber, toNumberText } from '../../forms/schemas';
 
@@ -29,18 +28,18 @@ const sportSchema = sportInputSchema.transform((sport, context) => {
   return { range, level: sport.level };
 });
 
-export const spotFormSchema = newSpotSchema
-  .pick({ id: true, name: true, photoId: true, shoreBearing: true, facilities: true })
+export const spotFormSchema = spotFieldsSchema
+  .pick({ name: true, photoId: true, shoreBearing: true, facilities: true })
   .extend({
     point: pointSchema,
     risks: z
       .string()
       .transform((text) => text.split('\n').filter((line) => line.trim() !== ''))
-      .pipe(newSpotSchema.shape.risks),
+      .pipe(spotFieldsSchema.shape.risks),
     kite: sportSchema,
     wing: sportSchema,
   })
-  .transform(({ point, kite, wing, ...fields }): NewSpot => ({
+  .transform(({ point, kite, wing, ...fields }): SpotFields => ({
     ...fields,
     ...point,
     idealWind: { kite: kite.range, wing: wing.range },
@@ -48,7 +47,7 @@ export const spotFormSchema = newSpotSchema
   }));
 export type SpotFormValues = z.input<typeof spotFormSchema>;
 
-export function toSpotFormValues(spot: NewSpot): SpotFormValues {
+export function toSpotFormValues(spot: SpotFields): SpotFormValues {
   function describeSport(sport: Sport): SpotFormValues[Sport] {
     const range = spot.idealWind[sport];
     return {
@@ -59,9 +58,8 @@ export function toSpotFormValues(spot: NewSpot): SpotFormValues {
       level: spot.level[sport],
     };
   }
-  const { id, name, photoId, shoreBearing, facilities, lat, lng } = spot;
+  const { name, photoId, shoreBearing, facilities, lat, lng } = spot;
   return {
-    id,
     name,
     photoId,
     shoreBearing,
@@ -82,7 +80,6 @@ export function createBlankSpotValues(point: Point, riderSport: Sport): SpotForm
     level: null,
   });
   return {
-    id: randomUUID(),
     name: '',
     photoId: null,
     shoreBearing: null,

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@kitesurf/domain/local-time';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../api/client';
 import { useMe } from '../../api/me';
@@ -61,6 +61,14 @@ export function SpotList({ query, date, now, isSearching }: SpotListProps): Reac
     const summaries = spots?.map((spot) => summarizeSpotDay(spot, date, me, now));
     return sortOrder === 'wind' ? summaries?.sort(compareByWind) : summaries;
   }, [spots, date, me, now, sortOrder]);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  // The best wind can be at any distance, so that order needs every nearby spot.
+  const needsNextPage =
+    sortOrder === 'wind' && !isSearching && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
+
   const reference = spots?.find((spot) => spot.wind);
   return (
     <PagedList

@@ -7,10 +7,12 @@ import { useMe } from '../../api/me';
 import { usePagedQuery } from '../../api/queries';
 import { useDevice } from '../../api/services';
 import { describeError } from '../../i18n/describe-error';
+import { Spinner } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { Toolbar } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
 import { getWindColor, PAGE_MARGIN } from '../../ui/theme';
+import { useAreaCenter } from '../cities/area';
 import { formatKnots } from '../forecast/describe-wind';
 import { SourceNote } from '../forecast/wind-marks';
 import { openAddSpot, useOpenSpot } from './open-spot';
@@ -20,14 +22,18 @@ const INITIAL_SPAN_DEGREES = 1.1;
 const MAX_MARKERS = 60;
 
 interface SpotMapProps {
-  center: Point;
   date: LocalDate;
   now: Date;
   /** Set while a plain tap should add a spot. A long press always does. */
   onPickPoint?: (point: Point) => void;
 }
 
-export function SpotMap({ center, date, now, onPickPoint }: SpotMapProps): ReactNode {
+function CenteredSpotMap({
+  center,
+  date,
+  now,
+  onPickPoint,
+}: SpotMapProps & { center: Point }): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const me = useMe();
@@ -89,6 +95,11 @@ export function SpotMap({ center, date, now, onPickPoint }: SpotMapProps): React
       </Column>
     </>
   );
+}
+
+export function SpotMap(props: SpotMapProps): ReactNode {
+  const center = useAreaCenter();
+  return center ? <CenteredSpotMap {...props} center={center} /> : <Spinner />;
 }
 
 const styles = StyleSheet.create({

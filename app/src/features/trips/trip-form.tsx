@@ -1,7 +1,6 @@
 import { citySchema } from '@kitesurf/domain/city';
 import { addCalendarDays, getLocalTime } from '@kitesurf/domain/local-time';
 import { tripFieldsSchema, type TripFields, type TripItem } from '@kitesurf/domain/trip';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import type { Schema } from '../../api/client';
 import { useWrite } from '../../api/mutations';
 import { DateTimeField } from '../../forms/fields';
 import { requireChoice } from '../../forms/schemas';
-import { useDraftForm } from '../../forms/use-form';
+import { useCreationForm } from '../../forms/use-draft-form';
 import { getPhoneTimeZone } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { FormBody, goBack } from '../../ui/screen';
@@ -19,7 +18,6 @@ import { CityField } from '../cities/city-search';
 
 const formSchema = z
   .object({
-    id: z.string(),
     city: requireChoice(citySchema),
     fromDate: z.string(),
     toDate: z.string(),
@@ -37,26 +35,19 @@ export function TripForm({
 }): ReactNode {
   const { t } = useTranslation();
   const today = getLocalTime(useNow(), getPhoneTimeZone()).date;
-  const {
-    id = randomUUID(),
-    city = null,
-    fromDate = today,
-    toDate = addCalendarDays(today, 6),
-  } = trip ?? {};
-  const form = useDraftForm(`trip:${trip?.id ?? 'new'}`, formSchema, {
-    id,
-    city,
-    fromDate,
-    toDate,
-  });
-  const save = useWrite(async (api, body: TripFields) => {
-    const params = { path: { id: form.getValues('id') } };
-    await api.PUT('/trips/{id}', { params, body });
-    if (firstItem) await api.POST('/trips/{id}/items', { params, body: firstItem });
-    form.discardDraft();
-    if (trip) goBack();
-    else router.replace(`/trips/${params.path.id}`);
-  });
+  const { city = null, fromDate = today, toDate = addCalendarDays(today, 6) } = trip ?? {};
+  const form = useCreationForm(`trip:${trip?.id ?? 'new'}`, formSchema, { city, fromDate, toDate });
+  const save = useWrite(
+    async (api, { id, ...body }: TripFields & { id: string }) => {
+      const params = { path: { id: trip?.id ?? id } };
+      await api.PUT('/trips/{id}', { params, body });
+      if (firstItem) await api.POST('/trips/{id}/items', { params, body: firstItem });
+    },
+    {
+      onSuccess: form.forgetDraft,
+      onDone: ({ id }) => (trip ? goBack() : router.replace(`/trips/${id}`)),
+    },
+  );
   return (
     <FormBody
       footer={

@@ -1,3 +1,5 @@
+import type { ErrorCode } from '@kitesurf/domain/error';
+
 export const errors = {
   already_decided: [
     'Another moderator has already decided this.',
@@ -41,7 +43,12 @@ export const errors = {
     'That photo is no longer available. Add it again.',
     'Essa foto não está mais disponível. Adicione de novo.',
   ],
+  invalid_range: ["That video can't be played.", 'Não deu para reproduzir esse vídeo.'],
   invalid_reset_code: ['That code is wrong or has expired.', 'Esse código está errado ou venceu.'],
+  invitee_needs_plus: [
+    "{{name}} doesn't have Plus, so can't join an exclusive session.",
+    '{{name}} não tem Plus e não pode entrar em uma sessão exclusiva.',
+  ],
   invitee_unavailable: [
     "One of those riders can't be invited.",
     'Uma dessas pessoas não pode ser convidada.',
@@ -109,7 +116,8 @@ export const errors = {
     'Videos can be up to {{limit}} seconds.',
     'O vídeo pode ter até {{limit}} segundos.',
   ],
-} as const;
+  wrong_password: ["That isn't your current password.", 'Essa não é sua senha atual.'],
+} as const satisfies Record<ErrorCode, unknown> & Record<string, unknown>;
 
 export const validation = {
   dateOrder: ["Can't be before the first day", 'Não pode ser antes do primeiro dia'],

@@ -5,6 +5,7 @@ export const media = {
   photos_one: ['Photo', 'Foto'],
   photos_other: ['Photos', 'Fotos'],
   removePhoto: ['Remove photo', 'Remover foto'],
+  unplayable: ["That video can't be played.", 'Não deu para reproduzir esse vídeo.'],
   uploading: ['Uploading {{percent}}%', 'Enviando {{percent}}%'],
 } as const;
 

@@ -6,6 +6,10 @@ export const checkIn = {
   done: ["You're checked in at {{spot}}.", 'Check-in feito em {{spot}}.'],
   hereCount: ['{{riders}} here', '{{riders}} no pico'],
   hereNow: ['Here now', 'No pico agora'],
+  imprecise: [
+    'Your phone gives only an approximate position. Turn on precise location to check in.',
+    'Seu celular só informa a posição aproximada. Ative a localização precisa para fazer check-in.',
+  ],
   locationReason: [
     'Check-in confirms that you are within 1 km of the spot. Your position is used once and never stored.',
     'O check-in confirma que você está a até 1 km do pico. Sua posição é usada uma vez e nunca é guardada.',

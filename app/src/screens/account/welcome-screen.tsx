@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ResetForm } from '../../features/auth/reset-form';
 import { SignInForm } from '../../features/auth/sign-in-form';
 import { SignUpForm } from '../../features/auth/sign-up-form';
@@ -10,6 +10,7 @@ import { Scene, Shade } from '../../ui/scene';
 import { FormBody, Page } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { FIXED_COLORS, RADII } from '../../ui/theme';
+import { useBackButton } from '../../ui/use-back-button';
 
 const FORMS = { signIn: SignInForm, signUp: SignUpForm, reset: ResetForm };
 const DAYTIME_SCENE_ID = '000002';
@@ -17,14 +18,7 @@ const DAYTIME_SCENE_ID = '000002';
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const [mode, setMode] = useState<keyof typeof FORMS>('signIn');
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setMode('signIn');
-      return mode !== 'signIn';
-    });
-    return () => subscription.remove();
-  }, [mode]);
+  useBackButton(mode !== 'signIn', () => setMode('signIn'));
 
   const Form = FORMS[mode];
   return (

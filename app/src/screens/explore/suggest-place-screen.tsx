@@ -3,23 +3,24 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../api/mutations';
-import { useArea } from '../../features/cities/area';
+import { useAreaCenter } from '../../features/cities/area';
 import { SaveButton } from '../../features/media/upload-button';
 import {
   PlaceFields,
   placeFormSchema,
   toPlaceFormValues,
 } from '../../features/places/place-fields';
-import { useDraftForm } from '../../forms/use-form';
+import { DraftNotice } from '../../forms/draft-notice';
+import { useCreationForm } from '../../forms/use-draft-form';
 import { FormBody, Screen } from '../../ui/screen';
 
 export function SuggestPlaceScreen(): ReactNode {
   const { t } = useTranslation();
-  const { city } = useArea();
-  const form = useDraftForm('place:new', placeFormSchema, toPlaceFormValues());
+  const center = useAreaCenter();
+  const form = useCreationForm('place:new', placeFormSchema, toPlaceFormValues());
   const save = useWrite((api, body: NewPlace) => api.POST('/places', { body }), {
-    onSuccess(_, { id }) {
-      form.discardDraft();
+    onSuccess: form.forgetDraft,
+    onDone({ id }) {
       router.replace(`/places/${id}`);
     },
   });
@@ -34,7 +35,8 @@ export function SuggestPlaceScreen(): ReactNode {
           />
         }
       >
-        <PlaceFields control={form.control} mapCenter={city} />
+        <DraftNotice form={form} />
+        {center && <PlaceFields control={form.control} mapCenter={center} />}
       </FormBody>
     </Screen>
   );

@@ -39,7 +39,7 @@ function OwnerActions({ listing: { id, title, status } }: ListingProps): ReactNo
       body: { status: status === 'sold' ? 'active' : 'sold' },
     }),
   );
-  const remove = useWrite((api) => api.DELETE('/listings/{id}', { params }), { onSuccess: goBack });
+  const remove = useWrite((api) => api.DELETE('/listings/{id}', { params }), { onDone: goBack });
   return (
     <>
       <IconButton

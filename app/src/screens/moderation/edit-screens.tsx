@@ -11,13 +11,14 @@ import {
 } from '../../features/places/place-fields';
 import { SpotFields } from '../../features/spots/spot-fields';
 import { spotFormSchema, toSpotFormValues } from '../../features/spots/spot-form-schema';
-import { useDraftForm } from '../../forms/use-form';
+import { DraftNotice } from '../../forms/draft-notice';
+import { useDraftForm, type DraftControls } from '../../forms/use-draft-form';
 import { QueryView } from '../../ui/query-views';
 import { FormBody, goBack, Screen } from '../../ui/screen';
 import { useRouteId } from '../route-id';
 
 interface EditorBodyProps<Fields> {
-  form: { submitWith: (onValid: (fields: Fields) => void) => () => void; discardDraft: () => void };
+  form: DraftControls & { submitWith: (onValid: (fields: Fields) => void) => () => void };
   save: (api: ApiClient, body: Fields & { reason: string }) => Promise<unknown>;
   children: ReactNode;
 }
@@ -29,13 +30,14 @@ function EditorBody<Fields>({ form, save, children }: EditorBodyProps<Fields>): 
       label: t('common.save'),
       submit: (api, reason) => save(api, { ...fields, reason }),
       onDone() {
-        form.discardDraft();
+        form.forgetDraft();
         goBack();
       },
     }),
   );
   return (
     <FormBody footer={<SaveButton label={t('common.save')} isBusy={false} onPress={submit} />}>
+      <DraftNotice form={form} />
       {children}
     </FormBody>
   );
@@ -50,7 +52,7 @@ function SpotEditor({ spot }: { spot: Schema<'Spot'> }): ReactNode {
         api.PUT('/moderation/spots/{id}', { params: { path: { id: spot.id } }, body })
       }
     >
-      <SpotFields control={form.control} />
+      <SpotFields control={form.control} spotId={spot.id} />
     </EditorBody>
   );
 }

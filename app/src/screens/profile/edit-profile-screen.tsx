@@ -7,9 +7,10 @@ import { PhotoInput } from '../../features/media/photo-list-input';
 import { SaveButton } from '../../features/media/upload-button';
 import { RidingFields, ridingFormSchema } from '../../features/profile/riding-fields';
 import { useUpdateMe } from '../../features/profile/update-me';
+import { DraftNotice } from '../../forms/draft-notice';
 import { TextField } from '../../forms/fields';
 import { toNumberText } from '../../forms/schemas';
-import { useDraftForm } from '../../forms/use-form';
+import { useDraftForm } from '../../forms/use-draft-form';
 import { FormBody, goBack, Screen } from '../../ui/screen';
 import { Notice } from '../../ui/tag';
 
@@ -30,10 +31,7 @@ export function EditProfileScreen(): ReactNode {
     weightKg: toNumberText(weightKg),
   });
   const { field: avatar } = useController({ control: form.control, name: 'avatarId' });
-  const save = useUpdateMe(() => {
-    form.discardDraft();
-    goBack();
-  });
+  const save = useUpdateMe({ onSuccess: form.forgetDraft, onDone: goBack });
   const submit = form.submitWith(({ city: chosenCity, ...fields }) =>
     save.mutate({ ...fields, cityId: chosenCity.id }),
   );
@@ -42,6 +40,7 @@ export function EditProfileScreen(): ReactNode {
       <FormBody
         footer={<SaveButton label={t('common.save')} isBusy={save.isPending} onPress={submit} />}
       >
+        <DraftNotice form={form} />
         {verified && <Notice icon="verified" text={t('verification.resetWarning')} />}
         <PhotoInput photoId={avatar.value} onChange={avatar.onChange} />
         <TextField

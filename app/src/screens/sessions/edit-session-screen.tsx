@@ -11,7 +11,8 @@ import {
   scheduleFormSchema,
   toSessionFields,
 } from '../../features/sessions/schedule-fields';
-import { useDraftForm } from '../../forms/use-form';
+import { DraftNotice } from '../../forms/draft-notice';
+import { useDraftForm } from '../../forms/use-draft-form';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-views';
 import { FormBody, goBack, Screen } from '../../ui/screen';
@@ -28,10 +29,8 @@ function EditSessionForm({
   const save = useWrite(
     (api, body: SessionFields) => api.PUT('/sessions/{id}', { params: { path: { id } }, body }),
     {
-      onSuccess() {
-        form.discardDraft();
-        goBack();
-      },
+      onSuccess: form.forgetDraft,
+      onDone: goBack,
     },
   );
   return (
@@ -47,6 +46,7 @@ function EditSessionForm({
         />
       }
     >
+      <DraftNotice form={form} />
       <FormProvider {...form}>
         <ScheduleFields spot={spot} savedStart={startsAt} />
       </FormProvider>

@@ -5,7 +5,6 @@ import {
   type NewSession,
 } from '@kitesurf/domain/session';
 import { spotSchema } from '@kitesurf/domain/spot';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
@@ -26,7 +25,8 @@ import {
 import { useSpotPage } from '../../features/spots/open-spot';
 import { SpotPicker } from '../../features/spots/spot-picker';
 import { requireChoice } from '../../forms/schemas';
-import { useDraftForm } from '../../forms/use-form';
+import { DraftNotice } from '../../forms/draft-notice';
+import { useCreationForm } from '../../forms/use-draft-form';
 import { getPhoneTimeZone } from '../../i18n/format';
 import { Button } from '../../ui/button';
 import { Field, PickerField, SwitchRow } from '../../ui/input';
@@ -37,14 +37,12 @@ import { useNow } from '../../ui/use-now';
 
 const formSchema = scheduleFormSchema
   .extend({
-    id: z.string(),
     spot: requireChoice(spotSchema),
     exclusive: z.boolean(),
     invitees: z.array(z.object({ id: z.string(), name: z.string() })).max(MAX_INVITEES_PER_REQUEST),
   })
-  .transform(({ id, spot, exclusive, invitees, ...schedule }): NewSession => ({
+  .transform(({ spot, exclusive, invitees, ...schedule }): Omit<NewSession, 'id'> => ({
     ...toSessionFields(schedule, spot.timeZone),
-    id,
     exclusive,
     spotId: spot.id,
     inviteeIds: invitees.map((invitee) => invitee.id),
@@ -62,10 +60,10 @@ function NewSessionForm({ presetSpot }: { presetSpot: Schema<'Spot'> | null }): 
     presetSpot?.timeZone ?? getPhoneTimeZone(),
   );
   const placement = { spot: presetSpot, date, time };
-  const form = useDraftForm(
+  const form = useCreationForm(
     'session:new',
     formSchema,
-    { ...placement, id: randomUUID(), sport: me.sport, note: '', exclusive: false, invitees: [] },
+    { ...placement, sport: me.sport, note: '', exclusive: false, invitees: [] },
     presetSpot ? placement : {},
   );
   const { field: spot, fieldState: spotState } = useController({
@@ -78,8 +76,8 @@ function NewSessionForm({ presetSpot }: { presetSpot: Schema<'Spot'> | null }): 
     name: 'invitees',
   });
   const create = useWrite((api, body: NewSession) => api.POST('/sessions', { body }), {
-    onSuccess(_, { id }) {
-      form.discardDraft();
+    onSuccess: form.forgetDraft,
+    onDone({ id }) {
       askForNotifications();
       router.replace(`/sessions/${id}`);
     },
@@ -101,6 +99,7 @@ function NewSessionForm({ presetSpot }: { presetSpot: Schema<'Spot'> | null }): 
         />
       }
     >
+      <DraftNotice form={form} />
       <PickerField
         icon="pin"
         label={t('spots.spot')}

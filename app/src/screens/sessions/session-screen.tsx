@@ -1,6 +1,7 @@
 import { ATTENDING_STATES } from '@kitesurf/domain/session';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { hasErrorCode } from '../../api/app-error';
 import type { Schema } from '../../api/client';
@@ -38,9 +39,11 @@ function SessionView({
       <>
         <StaleBanner query={query} />
         {!isKeyboardOpen && (
-          <Toolbar>
-            <MemberCard session={session} onAnswer={answer.mutate} />
-          </Toolbar>
+          <ScrollView style={styles.card}>
+            <Toolbar>
+              <MemberCard session={session} onAnswer={answer.mutate} />
+            </Toolbar>
+          </ScrollView>
         )}
         {/* The server admits a rider to the chat only once it has their answer. */}
         {!answer.isPending && <ChatView threadId={session.id} timeZone={session.spot.timeZone} />}
@@ -107,3 +110,6 @@ export function SessionScreen(): ReactNode {
     </Screen>
   );
 }
+
+// With large text the card scrolls, instead of pushing the chat off the screen.
+const styles = StyleSheet.create({ card: { flexGrow: 0, maxHeight: '50%' } });

@@ -6,7 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
-import { useLifecycleEvents } from '../../api/lifecycle';
+import { useIsActive, useLifecycleEvents } from '../../api/lifecycle';
 import { createQueryClient } from '../../api/query-client';
 import { openRiderScope, RiderScopeContext, type RiderScope } from '../../api/rider-scope';
 import { clearOtherRiders } from '../../api/rider-storage';
@@ -24,7 +24,10 @@ void SplashScreen.preventAutoHideAsync();
 function SignedOutApp(): ReactNode {
   const { device } = useServices();
   const [queryClient] = useState(createQueryClient);
-  useEffect(() => void device.notifications.dismissAll(), [device]);
+  useEffect(
+    () => void Promise.allSettled([device.notifications.dismissAll(), device.clearCachedFiles()]),
+    [device],
+  );
   return (
     <QueryClientProvider client={queryClient}>
       <WelcomeScreen />
@@ -55,9 +58,14 @@ function SignedInApp({ riderId }: { riderId: string }): ReactNode {
 /** Signing in is not a route, so a link that opened the app is still the destination afterwards. */
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const riderId = useStore(useServices().login.store, ({ tokens }) => tokens && tokens.riderId);
+  const { login } = useServices();
+  const isActive = useIsActive();
+  const riderId = useStore(login.store, ({ tokens }) => tokens && tokens.riderId);
   const isReady = (areFontsLoaded || fontError !== null) && riderId !== undefined;
   useLifecycleEvents();
+  useEffect(() => {
+    if (isActive) void login.revokeEndedLogin();
+  }, [login, isActive]);
   useEffect(() => {
     if (!isReady) return;
     SplashScreen.hide();

@@ -8,7 +8,8 @@ import { useWrite } from '../../api/mutations';
 import { SaveButton } from '../../features/media/upload-button';
 import { SpotFields } from '../../features/spots/spot-fields';
 import { createBlankSpotValues, spotFormSchema } from '../../features/spots/spot-form-schema';
-import { useDraftForm } from '../../forms/use-form';
+import { DraftNotice } from '../../forms/draft-notice';
+import { useCreationForm } from '../../forms/use-draft-form';
 import { FormBody, Screen } from '../../ui/screen';
 
 export function AddSpotScreen(): ReactNode {
@@ -18,12 +19,12 @@ export function AddSpotScreen(): ReactNode {
     lat: city.lat,
     lng: city.lng,
   };
-  const form = useDraftForm('spot:new', spotFormSchema, createBlankSpotValues(point, sport), {
+  const form = useCreationForm('spot:new', spotFormSchema, createBlankSpotValues(point, sport), {
     point,
   });
   const save = useWrite((api, body: NewSpot) => api.POST('/spots', { body }), {
-    onSuccess(_, { id }) {
-      form.discardDraft();
+    onSuccess: form.forgetDraft,
+    onDone({ id }) {
       router.replace(`/spots/${id}`);
     },
   });
@@ -38,6 +39,7 @@ export function AddSpotScreen(): ReactNode {
           />
         }
       >
+        <DraftNotice form={form} />
         <SpotFields control={form.control} />
       </FormBody>
     </Screen>

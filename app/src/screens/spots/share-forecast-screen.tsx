@@ -1,9 +1,9 @@
 import { getLocalTime } from '@kitesurf/domain/local-time';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useReducer, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import * as z from 'zod';
 import type { Schema } from '../../api/client';
 import { useDevice } from '../../api/services';
@@ -14,6 +14,7 @@ import { useSpotPage } from '../../features/spots/open-spot';
 import { Button } from '../../ui/button';
 import { Placeholder, ScrollBody } from '../../ui/query-views';
 import { Footer, Screen, Toolbar } from '../../ui/screen';
+import { PAGE_MARGIN } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
 import { useNow } from '../../ui/use-now';
 import { useRouteId } from '../route-id';
@@ -24,6 +25,8 @@ function SharePreview({ spot }: { spot: Schema<'Spot'> }): ReactNode {
   const today = getLocalTime(useNow(), spot.timeZone).date;
   const [date, setDate] = useState(z.iso.date().catch(today).parse(useLocalSearchParams().date));
   const forecast = useForecast(spot);
+  const screenSize = useWindowDimensions();
+  const [isPhotoSettled, markPhotoSettled] = useReducer(() => true, spot.photoId === null);
   const cardRef = useRef<View>(null);
   const share = useMutation({
     mutationFn: () => sharing.shareView(cardRef, SHARE_IMAGE_SIZE),
@@ -37,7 +40,23 @@ function SharePreview({ spot }: { spot: Schema<'Spot'> }): ReactNode {
       <ScrollBody query={forecast}>
         {forecast.data ? (
           <View style={styles.frame}>
-            <ShareCard ref={cardRef} spot={spot} series={forecast.data} date={date} />
+            <ShareCard
+              spot={spot}
+              series={forecast.data}
+              date={date}
+              width={Math.min(screenSize.width - 2 * PAGE_MARGIN, screenSize.height * 0.42)}
+            />
+            {/* The capture uses a clipped copy at full size, because scaling the preview up blurs it. */}
+            <View aria-hidden style={styles.captureFrame}>
+              <ShareCard
+                ref={cardRef}
+                spot={spot}
+                series={forecast.data}
+                date={date}
+                width={SHARE_IMAGE_SIZE.width / screenSize.scale}
+                onPhotoSettled={markPhotoSettled}
+              />
+            </View>
           </View>
         ) : (
           <Placeholder query={forecast} />
@@ -48,7 +67,7 @@ function SharePreview({ spot }: { spot: Schema<'Spot'> }): ReactNode {
           grows
           icon="share"
           label={t('forecast.shareImage')}
-          isDisabled={!forecast.data}
+          isDisabled={!forecast.data || !isPhotoSettled}
           isBusy={share.isPending}
           onPress={share.mutate}
         />
@@ -73,4 +92,7 @@ export function ShareForecastScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center' },
+  captureFrame: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});

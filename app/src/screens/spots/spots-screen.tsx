@@ -13,12 +13,13 @@ import { getPhoneTimeZone } from '../../i18n/format';
 import { FloatingButton, IconButton } from '../../ui/button';
 import { SearchInput } from '../../ui/input';
 import { Page, TabHeader, Toolbar } from '../../ui/screen';
+import { useBackButton } from '../../ui/use-back-button';
 import { useNow } from '../../ui/use-now';
 
 export function SpotsScreen(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { origin, city, isNearMe } = useArea();
+  const { origin } = useArea();
   const [mode, setMode] = useState<'list' | 'search' | 'map' | 'pick-point'>('list');
   const [typedText, setTypedText] = useState('');
   const [chosenDate, setChosenDate] = useState('');
@@ -33,7 +34,7 @@ export function SpotsScreen(): ReactNode {
   const today = getLocalTime(now, nearestSpot?.timeZone ?? getPhoneTimeZone()).date;
   const date = chosenDate > today ? chosenDate : today;
   const showsMap = mode === 'map' || mode === 'pick-point';
-  const mapCenter = isNearMe && nearestSpot ? nearestSpot : city;
+  useBackButton(mode !== 'list', () => setMode('list'));
 
   function toggleSearch(): void {
     setTypedText('');
@@ -70,8 +71,7 @@ export function SpotsScreen(): ReactNode {
       </Toolbar>
       {showsMap ? (
         <SpotMap
-          key={mapCenter.id}
-          center={mapCenter}
+          key={origin.key}
           date={date}
           now={now}
           onPickPoint={mode === 'pick-point' ? pickPoint : undefined}
@@ -79,7 +79,9 @@ export function SpotsScreen(): ReactNode {
       ) : (
         <SpotList query={query} date={date} now={now} isSearching={searchText !== ''} />
       )}
-      {mode !== 'pick-point' && (
+      {mode === 'pick-point' ? (
+        <FloatingButton icon="close" label={t('common.cancel')} onPress={() => setMode('map')} />
+      ) : (
         <FloatingButton label={t('spots.add')} onPress={() => setMode('pick-point')} />
       )}
     </Page>

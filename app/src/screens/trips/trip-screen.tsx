@@ -72,7 +72,7 @@ function SavedItems({ trip }: { trip: Schema<'Trip'> }): ReactNode {
 function TripMenu({ trip: { id, city } }: { trip: Schema<'Trip'> }): ReactNode {
   const { t } = useTranslation();
   const remove = useWrite((api) => api.DELETE('/trips/{id}', { params: { path: { id } } }), {
-    onSuccess: goBack,
+    onDone: goBack,
   });
   const confirmRemoval = (): void =>
     askConfirmation({
