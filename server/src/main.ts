@@ -10,7 +10,7 @@ import { exitWithError } from './platform/operator-error';
 import { waitForShutdownSignal } from './platform/shutdown';
 import { createServer } from './server';
 import { extractMailAddress, readSettings, settingsSchema } from './settings';
-import { startWorker } from './worker';
+import { runWorker } from './worker';
 
 async function runServer(): Promise<void> {
   const settings = readSettings(settingsSchema);
@@ -36,13 +36,15 @@ async function runServer(): Promise<void> {
       trustedProxies: settings.TRUSTED_PROXIES,
     },
   });
-  const worker = await startWorker(context);
+  const workerShutdown = new AbortController();
+  const worker = runWorker(context, workerShutdown.signal);
   const shutdownSignal = waitForShutdownSignal();
   await api.listen({ host: settings.HOST, port: settings.PORT });
 
   await shutdownSignal;
   logger.info('stopping');
-  await Promise.all([api.close(), worker.stop()]);
+  workerShutdown.abort();
+  await Promise.all([api.close(), worker]);
   await database.pool.end();
 }
 

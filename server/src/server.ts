@@ -21,7 +21,7 @@ import { registerDeletionPage } from './features/privacy/deletion-page';
 import { registerPrivacyRoutes } from './features/privacy/routes';
 import { registerRiderRoutes } from './features/riders/routes';
 import { registerSessionRoutes } from './features/sessions/routes';
-import { registerSessionSharePage } from './features/sessions/share-page';
+import { registerPublicSessionRoutes } from './features/sessions/public-routes';
 import { registerSpotAccountRoutes } from './features/spot-accounts/routes';
 import { registerSpotOverviewRoutes } from './features/spot-overview/routes';
 import { registerSpotRoutes } from './features/spots/routes';
@@ -53,7 +53,7 @@ const ROUTE_MODULES: ((api: Api, context: Context) => void | Promise<void>)[] = 
   registerPrivacyRoutes,
   registerRiderRoutes,
   registerSessionRoutes,
-  registerSessionSharePage,
+  registerPublicSessionRoutes,
   registerSpotAccountRoutes,
   registerSpotOverviewRoutes,
   registerSpotRoutes,

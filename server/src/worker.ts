@@ -1,4 +1,6 @@
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { addAbortListener } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
+import { Logger, parseCronItems, run, type RunnerOptions } from 'graphile-worker';
 import type { Context } from './context';
 import { sendResetCodeJob } from './features/auth/password-reset';
 import { notifyAbsentMembersJob } from './features/chat/jobs';
@@ -11,6 +13,7 @@ import { sendWindAlertsJob } from './features/wind-alerts/jobs';
 import type { Job } from './job';
 
 const CONCURRENCY = 3;
+const RESTART_DELAY_MS = 1000;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
 export const JOBS: Job[] = [
@@ -37,16 +40,31 @@ export function getWorkerOptions(context: Context): RunnerOptions {
   };
 }
 
-export function startWorker(context: Context): Promise<Runner> {
-  const cronItems = JOBS.flatMap(({ name, schedule }) =>
-    // A tick is not retried for long, because the next one repeats its work.
+// A tick is not retried for long, because the next one repeats its work.
+const CRON_ITEMS = parseCronItems(
+  JOBS.flatMap(({ name, schedule }) =>
     schedule
       ? [{ task: name, match: schedule, options: { maxAttempts: 3, backfillPeriod: 0 } }]
       : [],
-  );
-  return run({
-    ...getWorkerOptions(context),
-    concurrency: CONCURRENCY,
-    parsedCronItems: parseCronItems(cronItems),
-  });
+  ),
+);
+
+/** Runs jobs until `signal` aborts. The runner stops when it loses the database, so it is restarted. */
+export async function runWorker(context: Context, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      const runner = await run({
+        ...getWorkerOptions(context),
+        concurrency: CONCURRENCY,
+        parsedCronItems: CRON_ITEMS,
+        // Unbatched, a failure to record a job's result is an unhandled rejection.
+        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      });
+      const abortListener = addAbortListener(signal, () => void runner.stop());
+      await runner.promise.finally(() => abortListener[Symbol.dispose]());
+    } catch (error) {
+      context.logger.error({ err: error }, 'job runner stopped');
+      await delay(RESTART_DELAY_MS);
+    }
+  }
 }

@@ -52,7 +52,7 @@ export class TestServer {
   async stop(): Promise<void> {
     for (const { api, context } of this.instances) {
       api.server.closeAllConnections();
-      for (const socket of api.websocketServer.clients) socket.terminate();
+
       await api.close();
       await context.pool.end();
     }

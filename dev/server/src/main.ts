@@ -13,7 +13,7 @@ import { exitWithError } from '@kitesurf/server/platform/operator-error';
 import { waitForShutdownSignal } from '@kitesurf/server/platform/shutdown';
 import { createServer } from '@kitesurf/server/server';
 import { forecastSettingsSchema, portSchema, readSettings } from '@kitesurf/server/settings';
-import { startWorker } from '@kitesurf/server/worker';
+import { runWorker } from '@kitesurf/server/worker';
 import type { ResultPromise } from 'execa';
 import { lanNetwork } from 'lan-network';
 import { DEMO_RIDERS } from './demo/riders';
@@ -81,7 +81,8 @@ async function runDevServer(): Promise<void> {
   registerDevRoutes(server, mailbox);
   await seedDemo(server.context);
   await server.api.listen({ host: servesPhone ? '0.0.0.0' : 'localhost', port: settings.PORT });
-  const worker = await startWorker(server.context);
+  const workerShutdown = new AbortController();
+  const worker = runWorker(server.context, workerShutdown.signal);
 
   const signIns = Object.values(DEMO_RIDERS).map(
     ({ email, description }) => `    ${email.padEnd(24)}${description}`,
@@ -95,7 +96,8 @@ async function runDevServer(): Promise<void> {
   await Promise.race([waitForShutdownSignal(), bundler]);
   process.exitCode = bundler.exitCode ?? 0;
   bundler.kill();
-  await Promise.all([bundler, server.api.close(), worker.stop()]);
+  workerShutdown.abort();
+  await Promise.all([bundler, server.api.close(), worker]);
   await parts.pool.end();
 }
 

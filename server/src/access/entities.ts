@@ -82,6 +82,13 @@ export function isSessionVisible(viewer: Viewer): Condition {
   return eb.and([isSessionUnlocked(viewer), isPostVisible(viewer, 'session', 'hostId')]);
 }
 
+/** Flagging a spot does not cost a rider the sessions that they already have there. */
+export function isSessionSpotVisible(viewer: Viewer): Condition {
+  return sql`(${isSpotVisible(viewer)} or (spots.status = 'approved' and exists (
+    select from attendances where session_id = sessions.id and rider_id = ${viewer.riderId}
+  )))`;
+}
+
 export function isAttendanceVisible(viewer: Viewer): Condition {
   return isAuthorVisible(viewer, eb.ref('attendances.riderId'));
 }

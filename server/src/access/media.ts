@@ -15,6 +15,14 @@ export const DISPLAYING_CONTENT = sql`
  */
 export function isMediaServed(caller: Caller | null): Condition {
   if (caller?.role === 'moderator' && caller.status === 'active') return sql.lit(true);
+  const isDisplayed = isDisplayedTo(caller);
+  // The data export of a suspended rider links to their media.
+  return caller?.status === 'suspended'
+    ? eb.or([eb('media.ownerId', '=', caller.riderId), isDisplayed])
+    : isDisplayed;
+}
+
+function isDisplayedTo(caller: Caller | null): Condition {
   const type = eb.ref('contentItems.type');
   const isUnflagged = eb.or([
     isAnyOf(type, FLAG_EXEMPT_TYPES),

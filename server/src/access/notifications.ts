@@ -1,25 +1,34 @@
 import { sql } from 'kysely';
 import { eb, type Condition } from '../db/sql';
-import { isMessageVisible, isSessionUnlocked, isSessionVisible, isSpotVisible } from './entities';
+import {
+  isMessageVisible,
+  isRiderVisible,
+  isSessionSpotVisible,
+  isSessionUnlocked,
+  isSessionVisible,
+  isSpotVisible,
+} from './entities';
 import { canReadThread } from './threads';
 import type { Viewer } from './viewer';
-import { isAuthorVisible } from './visibility';
+import { isUnblocked } from './visibility';
 
 /**
- * A notification is visible while everything that it mentions is. The exception is a cancellation
- * without an actor, which must reach attendees although the host's suspension hides the session.
+ * A notification is visible while everything that it mentions is. The exception is a cancellation,
+ * which must reach attendees even when a suspension or a hidden spot has hidden the session.
  */
 export function isNotificationVisible(viewer: Viewer): Condition {
   return sql`(
     notifications.rider_id = ${viewer.riderId}
-    and ${isAuthorVisible(viewer, eb.ref('notifications.actorId'))}
+    and (notifications.actor_id is null or exists (
+      select from riders where id = notifications.actor_id and ${isRiderVisible(viewer)} offset 0
+    ))
     and case
       when notifications.session_id is not null then exists (
         select from sessions join spots on spots.id = sessions.spot_id
-        where sessions.id = notifications.session_id and ${isSpotVisible(viewer)} and case
-          when notifications.kind = 'sessionCancelled' and notifications.actor_id is null
-          then ${isSessionUnlocked(viewer)}
-          else ${isSessionVisible(viewer)}
+        where sessions.id = notifications.session_id and case
+          when notifications.kind = 'sessionCancelled'
+          then ${isSessionUnlocked(viewer)} and ${isUnblocked(viewer, eb.ref('sessions.hostId'))}
+          else ${isSessionVisible(viewer)} and ${isSessionSpotVisible(viewer)}
         end
         offset 0
       )

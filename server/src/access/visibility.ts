@@ -11,6 +11,13 @@ export const FLAG_EXEMPT_TYPES: readonly ContentType[] = ['rider', 'spot'];
 const ANONYMIZED_TYPES: readonly ContentType[] = ['session', 'message'];
 
 // NOT EXISTS throughout: NOT IN would drop rows whose author is null.
+export function isUnblocked(viewer: Viewer, authorId: RiderId): Condition {
+  return sql`(
+    not exists (select from blocks where blocker_id = ${viewer.riderId} and blocked_id = ${authorId})
+    and not exists (select from blocks where blocked_id = ${viewer.riderId} and blocker_id = ${authorId})
+  )`;
+}
+
 export function isAuthorVisible(
   viewer: Viewer,
   authorId: RiderId,
@@ -20,8 +27,7 @@ export function isAuthorVisible(
     ? sql`author.status = 'suspended'`
     : sql`author.status <> 'active'`;
   return sql`(
-    not exists (select from blocks where blocker_id = ${viewer.riderId} and blocked_id = ${authorId})
-    and not exists (select from blocks where blocked_id = ${viewer.riderId} and blocker_id = ${authorId})
+    ${isUnblocked(viewer, authorId)}
     and not exists (select from riders as author where author.id = ${authorId} and ${isExcluded})
   )`;
 }

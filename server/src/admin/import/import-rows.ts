@@ -17,6 +17,8 @@ export interface ImportFormat<Fields> {
   storedJson: Expression<Fields & { id: string }>;
   /** A row updates the stored one that has its name and lies within this distance. */
   matchRadiusKm: number;
+  /** A column that must also be equal for two rows to be the same. */
+  qualifierColumn?: string;
   requiredColumns: string[];
   /** Keyed by the field's path in `schema`. */
   columnsByField: Record<string, string>;
@@ -44,21 +46,33 @@ async function matchRows<Fields>(
   format: ImportFormat<Fields>,
   csvRows: CsvRow[],
 ): Promise<Map<number, RowMatch<Fields>>> {
+  const { qualifierColumn } = format;
   const identities = csvRows.flatMap(({ rowNumber, cells }) => {
     const { data } = identitySchema.safeParse({
       name: readName(cells.name),
       lat: readNumber(cells.lat),
       lng: readNumber(cells.lng),
     });
-    return data ? [{ ...data, number: rowNumber }] : [];
+    return data
+      ? [
+          {
+            ...data,
+            number: rowNumber,
+            qualifier: qualifierColumn
+              ? cells[qualifierColumn]?.toLowerCase().replace(/\W/g, '')
+              : '',
+          },
+        ]
+      : [];
   });
   const { rows } = await sql<RowMatch<Fields>>`
     with incoming as materialized (
-      select number, fold_text(name) as folded_name, compute_position(lat, lng) as point
-      from json_to_recordset(${JSON.stringify(identities)}) as (number int, name text, lat float8, lng float8)
+      select number, qualifier, fold_text(name) as folded_name, compute_position(lat, lng) as point
+      from json_to_recordset(${JSON.stringify(identities)})
+        as (number int, qualifier text, name text, lat float8, lng float8)
     ), repeats as (
       select later.number, min(earlier.number) as repeated_row_number
-      from incoming as later join incoming as earlier using (folded_name)
+      from incoming as later join incoming as earlier using (folded_name, qualifier)
       where earlier.number < later.number
         and measure_distance_km(earlier.point, later.point) <= ${format.matchRadiusKm}
       group by later.number
@@ -67,6 +81,7 @@ async function matchRows<Fields>(
       select ${format.storedJson} from ${sql.table(format.table)}
       where ${isWithinRadius(sql`position`, sql`incoming.point`, format.matchRadiusKm)}
         and fold_text(name) = folded_name and status <> 'pending'
+        and ${qualifierColumn ? sql.ref(qualifierColumn) : sql.lit('')} = qualifier
       order by measure_distance_km(position, incoming.point) limit 1
     ) as stored
     from incoming left join repeats using (number)

@@ -20,6 +20,7 @@ export const placeFormat: ImportFormat<PlaceFields> = {
   schema: placeFieldsSchema,
   storedJson: PLACE_JSON,
   matchRadiusKm: 1,
+  qualifierColumn: 'category',
   requiredColumns: ['name', 'category', 'lat', 'lng'],
   columnsByField: Object.fromEntries(COLUMNS.map((column) => [column, column])),
   readFields: (cells, stored) =>

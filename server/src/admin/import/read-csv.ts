@@ -24,14 +24,17 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-function parseRecords(text: string, options: Pick<Options, 'delimiter' | 'to'>): string[][] {
+function parseRecords(
+  text: string,
+  options: Pick<Options, 'delimiter' | 'skip_records_with_error'>,
+): string[][] {
   try {
     const records = parse(text, {
       ...options,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
-      relax_quotes: true,
-      ltrim: options.delimiter !== '\t',
+
+      trim: options.delimiter !== '\t',
     });
     return records.map((record) => record.map((cell) => cell.trim()));
   } catch (error) {
@@ -45,11 +48,11 @@ function locateHeader(
   text: string,
   required: string[],
 ): { delimiter: string; index: number; names: string[] } {
+  const firstLines = text.split(/\r\n?|\n/, MAX_ROWS_ABOVE_HEADER + 1);
   for (const delimiter of DELIMITERS) {
-    for (const [index, record] of parseRecords(text, {
-      delimiter,
-      to: MAX_ROWS_ABOVE_HEADER + 1,
-    }).entries()) {
+    for (const [index, line] of firstLines.entries()) {
+      // With the wrong delimiter, a line that has quotes does not parse.
+      const [record = []] = parseRecords(line, { delimiter, skip_records_with_error: true });
       const names = record.map((cell) => cell.toLowerCase().replace(/[\s-]+/g, '_'));
       if (required.every((name) => names.includes(name))) return { delimiter, index, names };
     }
@@ -74,6 +77,12 @@ export function readCsv(bytes: Uint8Array, columns: CsvColumns): CsvRow[] {
   validateHeader(names, columns.known);
   return parseRecords(text, { delimiter }).flatMap((record, index) => {
     if (index <= headerIndex || record.every((cell) => cell === '')) return [];
+    // Reading absent cells as empty would erase what is stored.
+    const missingName = names.slice(record.length).find(Boolean);
+    if (missingName)
+      throw new OperatorError(
+        `Row ${index + 1}, column ${missingName}: the row ends before this column.`,
+      );
     const strayIndex = record.findIndex((cell, cellIndex) => cell !== '' && !names[cellIndex]);
     if (strayIndex >= 0) {
       throw new OperatorError(

@@ -29,6 +29,15 @@ export async function blockRider(
       .deleteFrom('threads')
       .where((thread) => thread.and(orderPair(riderId, blockedId)))
       .execute();
+    // Waits for a join or invite in progress, so that the deletion below sees it.
+    await transaction
+      .selectFrom('sessions')
+      .select('id')
+      .where('hostId', 'in', pair)
+      .where(isOpen(now))
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
     await removeConnection(transaction, riderId, blockedId);
     await transaction
       .deleteFrom('attendances')

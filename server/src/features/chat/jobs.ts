@@ -18,12 +18,13 @@ export const notifyAbsentMembersJob = defineQueuedJob(
     const now = clock.now();
     const member = referToViewer('member', now);
     const threadId = sql<string>`changed.id`;
-    const { rows } = await sql<{ riderId: string; messageId: string }>`
-    select member.id as rider_id, first_unread.id as message_id
+    const { rows } = await sql<{ riderId: string; actorId: string; messageId: string }>`
+    select member.id as rider_id, first_unread.sender_id as actor_id, first_unread.id as message_id
     from unnest(${threadIds}::uuid[]) as changed (id)
     join riders as member on member.id = any(${listParticipantIds(threadId)})
     cross join lateral (
-      select id from messages where ${isUnreadInThread(member, threadId)} order by sequence limit 1
+      select id, sender_id from messages
+        where ${isUnreadInThread(member, threadId)} order by sequence limit 1
     ) as first_unread
     where member.status = 'active' and ${canChatInThread(member, threadId)}
   `.execute(db);

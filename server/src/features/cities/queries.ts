@@ -1,5 +1,5 @@
 import { citySchema, type City, type CityWithSpots } from '@kitesurf/domain/city';
-import type { Point } from '@kitesurf/domain/geo';
+import { NEARBY_RADIUS_KM, type Point } from '@kitesurf/domain/geo';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { isSpotVisible } from '../../access/entities';
@@ -13,12 +13,13 @@ import {
   type Origin,
 } from '../../db/geo';
 import { matchesSearch } from '../../db/search';
-import { eb, pickColumns, type Db } from '../../db/sql';
+import { eb, pickColumns, type Condition, type Db } from '../../db/sql';
 
 const CITY_COLUMNS = citySchema.keyof().options;
 const MAX_SEARCH_RESULTS = 20;
 const MAX_CANDIDATES_PER_MATCH_KIND = 40;
 const MAX_SUGGESTED_CITIES = 5;
+const BEACH_TOWN_RADIUS_KM = 20;
 // The shortest text that the trigram index can serve.
 const MIN_SUBSTRING_LENGTH = 3;
 
@@ -51,13 +52,17 @@ export function searchCities(db: Db, searchText: string): Promise<City[]> {
     searchText.length < MIN_SUBSTRING_LENGTH
       ? sql`array${prefixMatches}`
       : sql`array${prefixMatches} || array${substringMatches}`;
-  const isSpotNearby = isWithinRadius(eb.ref('spots.position'), eb.ref('cities.position'));
+  const hasSpotWithin = (radiusKm: number): Condition => sql`exists (
+    select from spots where status = 'approved'
+      and ${isWithinRadius(eb.ref('spots.position'), eb.ref('cities.position'), radiusKm)}
+  )`;
   return db
     .selectFrom('cities')
     .select(CITY_COLUMNS)
     .where(sql<boolean>`id = any(${candidateIds})`)
-    .orderBy(sql`exists (select from spots where status = 'approved' and ${isSpotNearby})`, 'desc')
+    .orderBy(hasSpotWithin(BEACH_TOWN_RADIUS_KM), 'desc')
     .orderBy(sql`search_text = ${folded}`, 'desc')
+    .orderBy(hasSpotWithin(NEARBY_RADIUS_KM), 'desc')
     .orderBy(isBrazilian, 'desc')
     .orderBy(sql`starts_with(search_text, ${folded})`, 'desc')
     .orderBy('searchText')

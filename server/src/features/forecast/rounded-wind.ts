@@ -2,7 +2,7 @@ import { roundValue, type WindSeries } from '@kitesurf/domain/forecast';
 import type { ZonedPoint } from '@kitesurf/domain/sun';
 import type { ForecastSource } from '../../platform/forecast-source';
 
-/** The forecast in whole numbers, which is all that the rules read, for embedding in a response. */
+/** The forecast in whole knots, which is all that the rules read, for embedding in a response. */
 export async function getRoundedWind(
   forecast: ForecastSource,
   point: ZonedPoint,
@@ -14,7 +14,6 @@ export async function getRoundedWind(
       ...series,
       speedKn: series.speedKn.map(roundValue),
       gustKn: series.gustKn.map(roundValue),
-      fromDeg: series.fromDeg.map(roundValue),
     }
   );
 }

@@ -30,12 +30,12 @@ export function addHighlight(db: Db, caller: Caller, id: string): Promise<void> 
     { table: 'highlights', ownerColumn: 'riderId', id, riderId },
     async (transaction) => {
       await acquireLock(transaction, `highlights:${riderId}`);
-      // Hidden highlights do not count, since their owner can neither see nor remove them.
+      // What a moderator hid does not count, since its owner can neither see nor remove it.
       const { count, position } = await transaction
         .selectFrom('highlights')
         .select([ROW_COUNT.as('count'), sql<number>`coalesce(max(position) + 1, 0)`.as('position')])
         .where('riderId', '=', riderId)
-        .where(isHighlightVisible(caller))
+        .where('hidden', '=', false)
         .executeTakeFirstOrThrow();
       if (count >= MAX_HIGHLIGHT_COUNT) {
         throw new ApiError('highlight_limit', `The limit is ${MAX_HIGHLIGHT_COUNT} highlights`, {

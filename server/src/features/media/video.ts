@@ -11,6 +11,8 @@ import {
 } from 'mediabunny';
 import { ApiError } from '../../platform/api-error';
 
+const DURATION_TOLERANCE_SECONDS = 0.25;
+
 /** Copies the audio and video tracks into a new MP4 that has no metadata. */
 export async function remuxVideo(bytes: Buffer): Promise<Buffer> {
   const input = new Input({ source: new BufferSource(bytes), formats: [MP4, QTFF] });
@@ -22,6 +24,10 @@ export async function remuxVideo(bytes: Buffer): Promise<Buffer> {
       { limit: MAX_VIDEO_SECONDS },
     );
   }
+  // A truncated file still declares its full duration.
+  const declaredSeconds = (await input.getDurationFromMetadata()) ?? 0;
+  if (durationSeconds < declaredSeconds - DURATION_TOLERANCE_SECONDS)
+    throw new Error('The video is truncated');
   const target = new BufferTarget();
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target });
   // By default the input's tags are copied, location included.
@@ -31,5 +37,6 @@ export async function remuxVideo(bytes: Buffer): Promise<Buffer> {
   }
   await conversion.execute();
   if (!target.buffer) throw new Error('The remux produced no output');
+
   return Buffer.from(target.buffer);
 }

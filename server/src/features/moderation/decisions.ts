@@ -2,12 +2,16 @@ import type { FlagDecision, Review } from '@kitesurf/domain/moderation';
 import type { PlaceFields } from '@kitesurf/domain/place';
 import type { SpotFields } from '@kitesurf/domain/spot';
 import type { Caller } from '../../access/viewer';
+import { FLAG_EXEMPT_TYPES } from '../../access/visibility';
 import { acquireLock, type Db } from '../../db/sql';
 import { ApiError, requireFound } from '../../platform/api-error';
 import { claimMedia } from '../media/claim-media';
 import { queueNotifications } from '../notifications/queue';
 import { runEffect, writeFields, type Decision } from './effects';
 import { getEditable } from './submissions';
+
+/** What must still be undecided: the target's open flags, or the target's own state. */
+type Basis = 'flags' | 'target';
 
 /** Decisions on one target run in turn, so the second of two moderators sees the first's result. */
 function runOnTarget(
@@ -59,9 +63,18 @@ async function logDecision(
 async function findSubjectId(
   db: Db,
   { targetType, targetId }: FlagDecision | Review,
+  basis: Basis,
 ): Promise<string | null> {
   let query;
-  if (targetType === 'verification') {
+  if (basis === 'flags') {
+    // From the copy, because the flagged content may no longer exist.
+    query = db
+      .selectFrom('flags')
+      .leftJoin('flagCopies', 'flagId', 'id')
+      .select('authorId as subjectId')
+      .where((flag) => flag.and({ targetType, targetId }))
+      .orderBy('authorId');
+  } else if (targetType === 'verification') {
     query = db
       .selectFrom('verificationRequests')
       .select('riderId as subjectId')
@@ -81,42 +94,56 @@ async function findSubjectId(
   return requireFound(await query.executeTakeFirst(), targetType).subjectId;
 }
 
-/**
- * `basis` is what must still be undecided: the target's open flags, or the target's own state.
- * Hiding content also closes its flags.
- */
+async function applyDecision(
+  transaction: Db,
+  caller: Caller,
+  decision: Decision,
+  basis: Basis,
+): Promise<void> {
+  const { action, targetType, targetId } = decision;
+  const changedTarget = await runEffect(transaction, decision, 'apply', caller.now);
+  if (basis === 'target' && !changedTarget)
+    throw new ApiError('already_decided', 'The target is already decided');
+  const actionId = await logDecision(transaction, caller, { ...decision, changedTarget });
+  if (basis === 'target' && action !== 'hide') return;
+
+  const { numUpdatedRows } = await transaction
+    .updateTable('flags')
+    .set({
+      status: action === 'dismiss' ? 'dismissed' : 'actioned',
+      actionId,
+      closedAt: caller.now,
+    })
+    .where((flag) => flag.and({ targetType, targetId, status: 'open' }))
+    .executeTakeFirst();
+  if (basis === 'flags' && numUpdatedRows === 0n)
+    throw new ApiError('already_decided', 'The target has no open flags');
+}
+
 export function makeDecision(
   db: Db,
   caller: Caller,
   request: FlagDecision | Review,
-  basis: 'flags' | 'target',
+  basis: Basis,
 ): Promise<void> {
-  const { action, targetType, targetId } = request;
-  return runOnTarget(db, targetId, async (transaction) => {
+  return runOnTarget(db, request.targetId, async (transaction) => {
     const decision = {
       reason: '',
       ...request,
-      subjectId: await findSubjectId(transaction, request),
+      subjectId: await findSubjectId(transaction, request, basis),
     };
-    const changedTarget = await runEffect(transaction, decision, 'apply', caller.now);
-    if (basis === 'target' && !changedTarget) {
-      throw new ApiError('already_decided', 'The target is already decided');
+    if (
+      basis !== 'flags' ||
+      request.action !== 'suspend' ||
+      FLAG_EXEMPT_TYPES.includes(request.targetType)
+    ) {
+      await applyDecision(transaction, caller, decision, basis);
+      return;
     }
-    const actionId = await logDecision(transaction, caller, { ...decision, changedTarget });
-    if (basis === 'target' && action !== 'hide') return;
-
-    const { numUpdatedRows } = await transaction
-      .updateTable('flags')
-      .set({
-        status: action === 'dismiss' ? 'dismissed' : 'actioned',
-        actionId,
-        closedAt: caller.now,
-      })
-      .where((flag) => flag.and({ targetType, targetId, status: 'open' }))
-      .executeTakeFirst();
-    if (basis === 'flags' && numUpdatedRows === 0n) {
-      throw new ApiError('already_decided', 'The target has no open flags');
-    }
+    // The content is hidden too, or it would return once its flags no longer counted.
+    await applyDecision(transaction, caller, { ...decision, action: 'hide' }, basis);
+    if (await runEffect(transaction, decision, 'apply', caller.now))
+      await logDecision(transaction, caller, { ...decision, changedTarget: true });
   });
 }
 

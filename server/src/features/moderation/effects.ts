@@ -52,9 +52,11 @@ async function changeSubmission(
 
 async function changeVerification(
   db: Db,
-  { action, targetId, reason }: Decision,
+  { action, targetId, subjectId, reason }: Decision,
   direction: Direction,
 ): Promise<boolean> {
+  // The rider first, as a profile edit does, so that the two cannot deadlock.
+  await db.selectFrom('riders').select('id').where('id', '=', subjectId).forNoKeyUpdate().execute();
   const { from, to } = orientTransition<Row<'verificationRequests'>['status']>(
     direction,
     'pending',
@@ -95,7 +97,7 @@ async function changeSuspension(
     if (rider.role === 'moderator') {
       throw new ApiError('forbidden', 'A moderator cannot be suspended');
     }
-    await cancelFutureSessions(db, rider.id, now);
+    await cancelFutureSessions(db, { hostId: rider.id }, now);
   }
   return rider !== undefined;
 }
@@ -111,6 +113,8 @@ export async function runEffect(
   if (action === 'dismiss') return false;
   if (action === 'suspend') return changeSuspension(db, decision, direction, now);
   if (targetType === 'verification') return changeVerification(db, decision, direction);
+  if (targetType === 'spot' && action === 'hide' && direction === 'apply')
+    await cancelFutureSessions(db, { spotId: targetId }, now);
   if (isSubmission(targetType)) return changeSubmission(db, targetType, decision, direction);
   if (targetType === 'rider') {
     throw new ApiError('invalid_input', 'A rider can be suspended but not hidden');

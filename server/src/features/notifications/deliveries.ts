@@ -13,18 +13,27 @@ interface Delivery {
   staleAt: Date;
 }
 
-// Outdated by events rather than by time: the session was cancelled, or the message was read.
-const IS_SUPERSEDED = sql<boolean>`(
-  (notifications.kind <> 'sessionCancelled' and exists (
-    select from sessions where id = notifications.session_id and status <> 'scheduled' offset 0
-  ))
-  or exists (
+// Outdated by events rather than by time.
+const IS_SUPERSEDED = sql<boolean>`case notifications.kind
+  when 'sessionCancelled' then false
+  when 'message' then exists (
     select from messages join read_markers using (thread_id)
     where messages.id = notifications.message_id and read_markers.rider_id = notifications.rider_id
       and read_markers.sequence >= messages.sequence
     offset 0
   )
-)`;
+  when 'connectionRequested' then not exists (
+    select from connections
+    where requester_id = notifications.actor_id and addressee_id = notifications.rider_id and not accepted
+    offset 0
+  )
+  else notifications.session_id is not null and not exists (
+    select from sessions join attendances on attendances.session_id = sessions.id
+    where sessions.id = notifications.session_id and attendances.rider_id = notifications.rider_id
+      and sessions.status = 'scheduled' and (notifications.kind <> 'sessionInvite' or state = 'invited')
+    offset 0
+  )
+end`;
 
 /** Locks the deliveries that match `filter` and are still worth showing, skipping locked ones. */
 export async function lockDueDeliveries(

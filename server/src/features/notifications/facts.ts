@@ -33,7 +33,7 @@ export const NOTIFICATION_FACTS = sql<NotificationFacts>`(
     'actorId', concat(actor.id),
     'actorName', concat(actor.name),
     'spotId', concat(spots.id),
-    'spotName', concat(spots.name),
+    'spotName', concat(case when spots.status <> 'hidden' then spots.name end),
     'timeZone', concat(spots.time_zone),
     'sessionId', concat(sessions.id),
     'sessionStartsAt', coalesce(to_json(sessions.starts_at), '""'),

@@ -56,7 +56,7 @@ function renderSessionNotice(
   const startTime = formatSpotTime(facts.sessionStartsAt, facts, 'short');
   return {
     title,
-    body: joinSentences([`${facts.spotName}, ${startTime}`, ...remarks]),
+    body: joinSentences([facts.spotName, startTime, ...remarks]),
     path: `/sessions/${facts.sessionId}`,
   };
 }
@@ -82,11 +82,9 @@ function renderContent(facts: NotificationFacts): Content {
     case 'sessionRescheduled':
     case 'sessionReminder':
       return renderSessionNotice(strings[facts.kind], facts);
-    case 'sessionCancelled': {
-      const notice = renderSessionNotice(strings.sessionCancelled, facts);
-      // With no actor the host was suspended or deleted, and the session may be invisible.
-      return facts.actorId ? notice : { ...notice, path: '/sessions' };
-    }
+    case 'sessionCancelled':
+      // The session itself may be invisible by now.
+      return { ...renderSessionNotice(strings.sessionCancelled, facts), path: '/sessions' };
     case 'sessionWindChanged': {
       const { speedKn, source } = windChangeSchema.parse(facts.details);
       return renderSessionNotice(strings.sessionWindChanged, facts, [

@@ -4,7 +4,7 @@ import type { Tables } from '../../db/sql';
 import { getMediaUrl } from '../media/upload';
 
 /** The column that makes a row the rider's own. A test checks this against the foreign keys. */
-export const EXPORTED_TABLES = {
+const EXPORTED_TABLES = {
   riders: 'id',
   logins: 'riderId',
   media: 'ownerId',
@@ -64,6 +64,11 @@ export async function exportRiderData(
       .selectFrom('connections')
       .selectAll()
       .where((row) => row.or({ requesterId: riderId, addresseeId: riderId }))
+      .execute(),
+    threads: await db
+      .selectFrom('threads')
+      .selectAll()
+      .where((row) => row.or({ firstRiderId: riderId, secondRiderId: riderId }))
       .execute(),
     tripItems: await db
       .selectFrom('tripItems')

@@ -35,7 +35,7 @@ export function deleteAccount(db: Db, riderId: string, now: Date): Promise<void>
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await transaction.deleteFrom('logins').where('riderId', '=', riderId).execute();
-    await cancelFutureSessions(transaction, riderId, now);
+    await cancelFutureSessions(transaction, { hostId: riderId }, now);
     await eraseRiderJob.enqueue(transaction, { riderId });
   });
 }

@@ -2,7 +2,7 @@ import { CHECK_IN_VISIBLE_HOURS } from '@kitesurf/domain/check-in';
 import type { Session } from '@kitesurf/domain/session';
 import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
-import { isAttendanceVisible, isSessionVisible, isSpotVisible } from '../../access/entities';
+import { isAttendanceVisible, isSessionVisible, isSessionSpotVisible } from '../../access/entities';
 import { requirePlus } from '../../access/guard';
 import { selectRiderSummary } from '../../access/rider-summary';
 import type { Caller } from '../../access/viewer';
@@ -20,7 +20,7 @@ function isSessionReachable(caller: Caller, sessionId: string): Condition {
   return eb.and([
     eb('sessions.id', '=', sessionId),
     isSessionVisible({ ...caller, hasPlus: true }),
-    isSpotVisible(caller),
+    isSessionSpotVisible(caller),
   ]);
 }
 
@@ -66,13 +66,20 @@ export async function lockOpenSession(
   caller: Caller,
   sessionId: string,
 ): Promise<Row<'sessions'>> {
+  // A statement of its own, so that the check below sees a block that committed during the wait.
+  await transaction
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .forNoKeyUpdate()
+    .execute();
   const row = await transaction
     .selectFrom('sessions')
     .innerJoin('spots', 'spots.id', 'sessions.spotId')
     .selectAll('sessions')
     .select(sql<boolean>`${isOpen(caller.now)}`.as('isOpen'))
     .where(isSessionReachable(caller, sessionId))
-    .forNoKeyUpdate('sessions')
+
     .executeTakeFirst();
   const session = requireFound(row, 'session');
   if (session.isOpen) return session;

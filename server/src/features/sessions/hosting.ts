@@ -52,6 +52,14 @@ export function createSession(
     async (transaction) => {
       if (fields.exclusive) requirePlus(caller);
       validateStart(startsAt, now);
+      // Waits for a suspension or deletion in progress, which would not cancel this session.
+      await transaction
+        .selectFrom('riders')
+        .select('id')
+        .where('id', '=', riderId)
+        .where('status', '=', 'active')
+        .forShare()
+        .executeTakeFirstOrThrow(() => new ApiError('suspended', 'The account is not active'));
       const spot = await getSpot(transaction, caller, fields.spotId);
       if (spot.status !== 'approved') {
         throw new ApiError('spot_pending', 'spotId is not approved yet');
@@ -70,7 +78,7 @@ export function createSession(
         .insertInto('attendances')
         .values({ sessionId: id, riderId, state: 'going' })
         .execute();
-      await inviteRiders(transaction, caller, id, inviteeIds);
+      await inviteRiders(transaction, caller, fields, inviteeIds);
     },
   );
 }
@@ -121,7 +129,7 @@ export function inviteMoreRiders(
 ): Promise<void> {
   return runAsHost(db, caller, sessionId, async (transaction, session) => {
     if (session.exclusive) requirePlus(caller);
-    await inviteRiders(transaction, caller, sessionId, inviteeIds);
+    await inviteRiders(transaction, caller, session, inviteeIds);
   });
 }
 
@@ -132,24 +140,20 @@ export function cancelSession(db: Db, caller: Caller, sessionId: string): Promis
       .set({ status: 'cancelled' })
       .where('id', '=', sessionId)
       .execute();
-    await notifyGuests(transaction, caller.now, {
-      kind: 'sessionCancelled',
-      sessionId,
-      actorId: caller.riderId,
-    });
+    await notifyGuests(transaction, caller.now, { kind: 'sessionCancelled', sessionId });
   });
 }
 
-/** For a host who is being suspended or deleted. */
+/** For a host who is being suspended or deleted, or a spot that is being hidden. */
 export async function cancelFutureSessions(
   transaction: Db,
-  hostId: string,
+  scope: { hostId: string } | { spotId: string },
   now: Date,
 ): Promise<void> {
   const sessions = await transaction
     .updateTable('sessions')
     .set({ status: 'cancelled' })
-    .where('hostId', '=', hostId)
+    .where((session) => session.and(scope))
     .where('status', '=', 'scheduled')
     .where('startsAt', '>', now)
     .returning('id')

@@ -6,7 +6,7 @@ import {
   isAttendanceVisible,
   isSessionUnlocked,
   isSessionVisible,
-  isSpotVisible,
+  isSessionSpotVisible,
 } from '../../access/entities';
 import { requireVisible } from '../../access/targets';
 import { IS_ATTENDING } from '../../access/threads';
@@ -70,7 +70,7 @@ function fetchSummaries(
     .selectFrom('sessions')
     .innerJoin('spots', 'spots.id', 'sessions.spotId')
     .select(buildSummary(caller).as('item'))
-    .where(eb.and([filter, isSessionVisible(caller), isSpotVisible(caller)]));
+    .where(eb.and([filter, isSessionVisible(caller), isSessionSpotVisible(caller)]));
   return fetchPage(sessions, order, pageQuery);
 }
 

@@ -10,11 +10,9 @@ import {
   sessionSchema,
   sessionSummarySchema,
 } from '@kitesurf/domain/session';
-import * as z from 'zod';
 import type { Context } from '../../context';
 import { NO_CONTENT, type Api } from '../../platform/http/api';
 import { leaveSession, setAttendance } from './attendance';
-import { buildCalendarFile } from './calendar';
 import { getSession } from './detail';
 import { cancelSession, createSession, editSession, inviteMoreRiders } from './hosting';
 import { listLockedSessions, listSessions, listSpotSessions } from './lists';
@@ -70,23 +68,6 @@ export function registerSessionRoutes(api: Api, context: Context): void {
       },
     },
     ({ caller, params }) => getSession(context, caller, params.id),
-  );
-
-  api.get(
-    '/sessions/:id/calendar',
-    {
-      schema: {
-        summary: 'Get a session as the text of an iCalendar file',
-        params: idParamsSchema,
-        response: { 200: z.object({ text: z.string() }) },
-      },
-    },
-    async ({ caller, params }) => ({
-      text: buildCalendarFile(
-        await getSession(context, caller, params.id),
-        context.settings.publicUrl,
-      ),
-    }),
   );
 
   api.post(

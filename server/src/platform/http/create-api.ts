@@ -4,10 +4,12 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
+import { CLOSE_CODES } from '@kitesurf/domain/chat';
 import { errorBodySchema } from '@kitesurf/domain/error';
 import fastify, {
   LogController,
   type FastifyBaseLogger,
+  type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
@@ -24,6 +26,7 @@ import { handleError } from './error-handler';
 
 const MAX_BODY_BYTES = 64_000;
 const MAX_FRAME_BYTES = 8000;
+const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
 // Long enough for a 20 MB video on a weak connection.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
@@ -58,6 +61,17 @@ function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => v
   done();
 }
 
+/** A phone without signal never answers a close frame, and would hold up the shutdown. */
+function closeSockets(this: FastifyInstance, done: () => void): void {
+  const { clients } = this.websocketServer;
+  for (const client of clients) client.close(CLOSE_CODES.restarting);
+  setTimeout(
+    () => clients.forEach((client) => client.terminate()),
+    CLOSE_HANDSHAKE_TIMEOUT_MS,
+  ).unref();
+  this.websocketServer.close(() => done());
+}
+
 /** A Fastify instance with what every route shares, and no routes. */
 export async function createApi(
   logger: FastifyBaseLogger,
@@ -82,7 +96,10 @@ export async function createApi(
   api.addHook('onRoute', (route) => {
     const response = route.schema?.response as object | undefined;
     if (response === NO_CONTENT) route.preValidation = setNoContentStatus;
-    route.schema = { ...route.schema, response: { ...response, default: errorBodySchema } };
+    route.schema = {
+      ...route.schema,
+      response: { ...response, '4xx': errorBodySchema, '5xx': errorBodySchema },
+    };
   });
   api.addHook('onRequest', setCommonHeaders);
   api.addHook('onResponse', logResponse);
@@ -109,7 +126,10 @@ export async function createApi(
     });
   }
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await api.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  await api.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    preClose: closeSockets,
+  });
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',

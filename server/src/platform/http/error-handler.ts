@@ -22,6 +22,7 @@ function describeError(error: FastifyError): ErrorBody {
       details: Object.fromEntries(issues),
     };
   }
+  if (error.statusCode === 416) return { code: 'invalid_range', message: error.message };
   if (error.statusCode === 413) return { code: 'body_too_large', message: error.message };
   if (error.statusCode && error.statusCode < 500) {
     return { code: 'invalid_input', message: error.message };
