@@ -1,6 +1,7 @@
 import { importDemoCatalogue } from '@kitesurf/dev-server/demo/catalogue';
+import { findSpot } from '@kitesurf/dev-server/demo/find-spot';
 import { registerDevRoutes } from '@kitesurf/dev-server/dev-routes';
-import { drawPhoto, findCityId } from '@kitesurf/kit/seed';
+import { createSession, drawPhoto, findCityId } from '@kitesurf/kit/seed';
 import { TestServer } from '@kitesurf/kit/test-server';
 import { serveWebExport } from '@kitesurf/kit/web-export';
 import { test as base, expect } from '@playwright/test';
@@ -44,10 +45,23 @@ export const test = base.extend({
       return rider;
     }),
 
+  /** Creates a session at Cumbuco, in an hour, that `guests` are going to. */
+  planSession: ({ server }, provide) =>
+    provide(async (host, guests = [], fields = {}) => {
+      const spotId = (await findSpot(host, 'Cumbuco')).id;
+      const id = await createSession(host, {
+        spotId,
+        startsAt: server.getTimeInHours(1),
+        ...fields,
+      });
+      for (const guest of guests) await guest.put(`/sessions/${id}/attendance`, { state: 'going' });
+      return { id, spotId, path: `/sessions/${id}` };
+    }),
+
   /** Opens the app at `path`, signed in as `rider` or signed out. Any console error fails the test. */
   async openPhone({ browser, stack: { server, appUrl } }, provide) {
     const phones = [];
-    await provide(async (rider, path = '/', options = {}) => {
+    await provide(async (rider, path = '/', { expectedRefusal, ...options } = {}) => {
       const localStorage = rider ? [{ name: 'tokens', value: JSON.stringify(rider.tokens) }] : [];
       const context = await browser.newContext({
         ...PHONE_OPTIONS,
@@ -57,6 +71,7 @@ export const test = base.extend({
       await context.clock.setSystemTime(server.clock.now());
       const phone = new Phone(await context.newPage(), appUrl);
       phones.push(phone);
+      if (expectedRefusal) phone.expectRefusal(expectedRefusal);
       await phone.open(path);
       return phone;
     });

@@ -1,3 +1,4 @@
+import { PASSWORD } from '@kitesurf/kit/seed';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** One rider's app in a phone-sized browser. */
@@ -82,6 +83,21 @@ export class Phone {
       .click();
   }
 
+  async signIn(email) {
+    await this.fill('Email', email);
+    await this.fill('Password', PASSWORD);
+    await this.tap('Sign in');
+  }
+
+  /** Lists recycle their rows, so the document's order is not the order on screen. */
+  listTextsFromTop(pattern) {
+    return this.getText(pattern).evaluateAll((elements) =>
+      elements
+        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+        .map((element) => element.textContent),
+    );
+  }
+
   async sendMessage(text) {
     await this.fill('Message', text);
     await this.tap('Send');
@@ -113,6 +129,8 @@ export class Phone {
     await this.page.route(`${this.appUrl}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
+    // Chromium treats a page served this way as public, and asks before it calls the test's server.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.context().setOffline(true);
   }
 
