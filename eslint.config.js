@@ -53,6 +53,8 @@ export default defineConfig(
       ],
     },
   },
+  // Typed rules would need the benchmark's own dependencies, which the root install leaves out.
+  { files: ['bench/**'], extends: [typescript.configs.disableTypeChecked] },
   {
     files: [...TEST_FILES, '**/*.{js,cjs}', 'vitest.config.ts'],
     extends: [typescript.configs.disableTypeChecked],

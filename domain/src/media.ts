@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { idSchema } from './fields';
 
 export const BYTES_PER_MB = 1_000_000;
-export const MAX_PHOTO_BYTES = BYTES_PER_MB;
+export const MAX_PHOTO_BYTES = 1_000_000;
 export const MAX_PHOTO_SIDE_PX = 1920;
 export const MAX_PHOTO_MEGAPIXELS = 52;
 export const MAX_UPLOAD_MB = 20;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { createQueryNumberSchema } from './fields';
 
-const DEFAULT_PAGE_SIZE = 30;
+export const DEFAULT_PAGE_SIZE = 30;
 export const MAX_PAGE_SIZE = 100;
 
 export const pageQuerySchema = z.object({

@@ -76,7 +76,6 @@ export const riderSummarySchema = z
 export type RiderSummary = z.infer<typeof riderSummarySchema>;
 
 const connectionStateSchema = z.enum(['none', 'sent', 'received', 'connected']);
-export type ConnectionState = z.infer<typeof connectionStateSchema>;
 
 export const riderSchema = riderSummarySchema
   .extend({

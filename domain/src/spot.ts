@@ -27,7 +27,6 @@ export const FACILITIES = [
   'rescue',
   'storage',
 ] as const;
-export type Facility = (typeof FACILITIES)[number];
 
 export const approvalStatusSchema = z.enum(['pending', 'approved', 'hidden']);
 export type ApprovalStatus = z.infer<typeof approvalStatusSchema>;

@@ -29,7 +29,7 @@ export interface HourRun extends Interval {
   hours: AssessedHour[];
 }
 
-export type NoWindowReason =
+type NoWindowReason =
   | 'no-range'
   | 'above-level'
   | 'day-over'

@@ -3,7 +3,7 @@ import { COMPASS_POINTS } from '../src/compass';
 import { resolveLocalTime } from '../src/local-time';
 import { LEVELS } from '../src/rider';
 
-export const TIME_ZONE = 'America/Fortaleza';
+const TIME_ZONE = 'America/Fortaleza';
 /** A Tuesday. At the default spot the sun rises at 05:41 and sets at 17:39. */
 export const TODAY = '2027-08-10';
 

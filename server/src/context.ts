@@ -8,7 +8,7 @@ import type { MailSender } from './platform/mail';
 import type { MediaStore } from './platform/media-store';
 import type { PushSender } from './platform/push';
 
-export interface ServerSettings extends NetworkSettings {
+interface ServerSettings extends NetworkSettings {
   publicUrl: string;
   /** The prefix of links that open the app, ending in a slash. */
   appUrl: string;

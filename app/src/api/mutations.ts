@@ -2,16 +2,9 @@ import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-q
 import { showErrorToast } from '../ui/toast';
 import type { ApiClient } from './client';
 import { updateOptimistically } from './optimistic-updates';
+import { invalidateEverything } from './query-client';
 import { useServices } from './services';
 
-// No write changes the others, and the socket keeps messages current.
-const UNAFFECTED_KEYS: unknown[] = [
-  'position',
-  '/forecast',
-  '/spots/{id}/tide',
-  '/cities',
-  '/threads/{id}/messages',
-];
 const OPTIMISTIC_WRITES = { mutationKey: ['optimistic'], scope: { id: 'optimistic' } };
 
 interface WriteOptions<Input, Result> {
@@ -28,13 +21,6 @@ export interface Write<Input = void> {
   mutate: (input: Input) => void;
   isPending: boolean;
   variables: Input | undefined;
-}
-
-/** Cheap, because only the visible screen refetches. */
-export function invalidateEverything(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => !UNAFFECTED_KEYS.includes(queryKey[0]),
-  });
 }
 
 /** Every write marks every query as stale, so no list can miss a change. */

@@ -9,6 +9,14 @@ import { serializeCache } from './saved-cache';
 const CACHE_LIFETIME_MS = 20 * DAY_MS;
 /** Increase it when a response changes shape, to discard what older versions cached. */
 const CACHE_VERSION = '1';
+// No write changes the others, and the socket keeps messages current.
+const UNAFFECTED_KEYS: unknown[] = [
+  'position',
+  '/forecast',
+  '/spots/{id}/tide',
+  '/cities',
+  '/threads/{id}/messages',
+];
 
 /** Options for a query that is neither saved nor kept for long, such as a search or a map view. */
 export const TRANSIENT_QUERY = { gcTime: 5 * MINUTE_MS, meta: { isTransient: true } };
@@ -48,6 +56,13 @@ export function createQueryClient(): QueryClient {
   return queryClient;
 }
 
+/** Cheap, because only the visible screen refetches. */
+export function invalidateEverything(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => !UNAFFECTED_KEYS.includes(queryKey[0]),
+  });
+}
+
 /** Restores the saved cache and keeps saving it. Returns a function that stops saving. */
 export async function persistQueries(
   queryClient: QueryClient,
@@ -64,5 +79,7 @@ export async function persistQueries(
   });
   // An unreadable cache is discarded, and the app starts without one.
   await restoration.catch(() => undefined);
+  // The app may have been closed before it saved the result of its last write.
+  invalidateEverything(queryClient);
   return stopSaving;
 }

@@ -75,6 +75,7 @@ function selectLanguage(tree: StringTree, index: 0 | 1): ResourceKey {
 
 export function initializeTranslations(): void {
   void i18next.use(initReactI18next).init({
+    showSupportNotice: false,
     lng: getLocales()[0].languageCode === 'pt' ? 'pt' : 'en',
     resources: {
       en: { translation: selectLanguage(STRINGS, 0) },

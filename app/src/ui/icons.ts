@@ -1,7 +1,6 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import BedDouble from 'lucide-react-native/icons/bed-double';
@@ -39,7 +38,6 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -109,12 +107,10 @@ export const ICONS = {
   riders: UsersRound,
   school: GraduationCap,
   search: Search,
-  settings: Settings,
   share: Share,
   shield: ShieldCheck,
   shop: Store,
   signOut: LogOut,
-  sort: ArrowUpDown,
   star: Star,
   sunrise: Sunrise,
   sunset: Sunset,

@@ -70,7 +70,7 @@ export function QueryView<Data>({
 }
 
 /** Spins only for a pull, not for a refetch in the background. */
-export function usePullToRefresh(refetch: () => Promise<unknown>): {
+function usePullToRefresh(refetch: () => Promise<unknown>): {
   refreshing: boolean;
   onRefresh: () => void;
 } {

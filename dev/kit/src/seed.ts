@@ -150,7 +150,7 @@ export async function postMessage(
 
 export function buildUploadBody(bytes: Uint8Array): FormData {
   const body = new FormData();
-  body.append('file', new Blob([bytes]), 'upload');
+  body.append('file', new Blob([new Uint8Array(bytes)]), 'upload');
   return body;
 }
 

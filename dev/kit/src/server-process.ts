@@ -14,7 +14,7 @@ export const PROCESS_JWT_SECRET = 'a-secret-for-processes-on-loopback-only';
 const MAX_HEALTH_CHECKS = 1200;
 
 /** The production server, or another script that answers on `PORT`, as a real process on loopback. */
-export class ServerProcess {
+export class ServerProcess implements AsyncDisposable {
   private child?: ChildProcess;
 
   private constructor(
@@ -48,6 +48,10 @@ export class ServerProcess {
     return server;
   }
 
+  get pid(): number {
+    return Number(this.child?.pid);
+  }
+
   async launch(): Promise<void> {
     const log = createWriteStream(path.join(this.directory, 'log'), { flags: 'a' });
     await once(log, 'open');
@@ -75,11 +79,15 @@ export class ServerProcess {
   }
 
   async measureMemoryMb(): Promise<number> {
-    return (await getProcessUsage(Number(this.child?.pid))).memory / 1e6;
+    return (await getProcessUsage(this.pid)).memory / 1e6;
   }
 
   async stop(): Promise<void> {
     await this.sendSignal('SIGKILL');
     await rm(this.directory, { recursive: true, force: true });
+  }
+
+  [Symbol.asyncDispose](): Promise<void> {
+    return this.stop();
   }
 }

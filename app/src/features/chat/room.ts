@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { useIsActive } from '../../api/lifecycle';
-import { invalidateEverything } from '../../api/mutations';
+import { invalidateEverything } from '../../api/query-client';
 import { useRiderScope } from '../../api/rider-scope';
 import { useServices } from '../../api/services';
 import { addMessages, getHistoryKey, type History } from './history';

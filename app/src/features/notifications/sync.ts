@@ -5,7 +5,7 @@ import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { readData } from '../../api/client';
 import { useIsActive } from '../../api/lifecycle';
-import { invalidateEverything } from '../../api/mutations';
+import { invalidateEverything } from '../../api/query-client';
 import { useRiderScope, type RiderScope } from '../../api/rider-scope';
 import { useServices, type Services } from '../../api/services';
 

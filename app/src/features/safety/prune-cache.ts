@@ -16,7 +16,7 @@ function belongsTo(item: unknown, id: string): boolean {
 }
 
 /** A copy of `data` without the list items that have this id or belong to the rider with this id. */
-export function omitItems(data: unknown, id: string): unknown {
+function omitItems(data: unknown, id: string): unknown {
   if (Array.isArray(data)) {
     return data.filter((item) => !belongsTo(item, id)).map((item) => omitItems(item, id));
   }
@@ -37,6 +37,8 @@ export function pruneCachedLists(queryClient: QueryClient, id: string): void {
 
 /** Drops the cached pages that still mention `id`, such as a profile, a listing or the inbox. */
 export function dropCachedPages(queryClient: QueryClient, id: string): void {
+  // A list may have been refetched before the server committed the change.
+  pruneCachedLists(queryClient, id);
   // Removed without a refetch, because the screen that shows such a page is about to close.
   queryClient.removeQueries({
     predicate: ({ state }) => JSON.stringify(state.data ?? null).includes(id),

@@ -5,7 +5,13 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { isSpotVisible } from '../../access/entities';
 import type { Viewer } from '../../access/viewer';
-import { locateOrigin, measureDistanceKm, rankByDistance, type OriginOperands } from '../../db/geo';
+import {
+  isNearOrigin,
+  locateOrigin,
+  measureDistanceKm,
+  rankByDistance,
+  type OriginOperands,
+} from '../../db/geo';
 import { collectItems, eb, subtractHours, type Condition, type Operand } from '../../db/sql';
 import { countCheckIns } from '../check-ins/queries';
 import { isUpcomingAtSpot } from '../sessions/lists';
@@ -63,4 +69,10 @@ export function selectSpotListJson({
       offset ${offset} limit ${limit}
     ) as spots
   )`;
+}
+
+export function selectNearbySpotsJson(
+  request: Omit<SpotListRequest, 'filter'>,
+): RawBuilder<string> {
+  return selectSpotListJson({ ...request, filter: isNearOrigin('spots', request.origin) });
 }

@@ -2,12 +2,17 @@ import { wrapLongitude, type Bounds } from '@kitesurf/domain/geo';
 import type { PageQuery } from '@kitesurf/domain/page';
 import type { SpotQuery } from '@kitesurf/domain/spot';
 import { bindViewer, type ViewerValues } from '../../access/viewer';
-import { isNearOrigin, locateOrigin, requireOrigin, type Origin } from '../../db/geo';
+import { locateOrigin, requireOrigin, type Origin } from '../../db/geo';
 import { prepareQuery, type BindParameter } from '../../db/prepared-query';
 import { matchesSearch } from '../../db/search';
 import { eb, type Db } from '../../db/sql';
 import { ApiError, requireFound } from '../../platform/api-error';
-import { isWithinBounds, selectSpotListJson, type SpotListRequest } from './nearby-spots';
+import {
+  isWithinBounds,
+  selectNearbySpotsJson,
+  selectSpotListJson,
+  type SpotListRequest,
+} from './nearby-spots';
 import { selectSpotPageJson } from './spot-page';
 
 /** The most frequent reads. Each is one statement whose JSON text goes to the client unparsed. */
@@ -38,15 +43,13 @@ export function createSpotReader(db: Db): SpotReader {
     db.selectNoFrom(selectSpotPageJson(bindViewer(bind), bind('spotId')).as('json')),
   );
   const selectNearby = prepareQuery(db, (bind: BindParameter<ViewerValues & Origin & RowRange>) => {
-    const origin = { cityId: bind('cityId'), lat: bind('lat'), lng: bind('lng') };
     const request = {
       viewer: bindViewer(bind),
-      origin,
-      filter: isNearOrigin('spots', origin),
+      origin: { cityId: bind('cityId'), lat: bind('lat'), lng: bind('lng') },
       offset: bind('offset'),
       limit: bind('limit'),
     };
-    return db.selectNoFrom(selectSpotListJson(request).as('json'));
+    return db.selectNoFrom(selectNearbySpotsJson(request).as('json'));
   });
 
   async function selectFiltered(request: SpotListRequest): Promise<string> {
