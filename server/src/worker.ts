@@ -33,6 +33,8 @@ export function getWorkerOptions(context: Context): RunnerOptions {
   return {
     pgPool: context.pool,
     noHandleSignals: true,
+    // Unbatched, a job's result is recorded without being awaited, and a failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => context.logger[LOG_LEVELS[level]](message)),
     taskList: Object.fromEntries(
       JOBS.map((job) => [job.name, (payload: unknown) => job.run(context, payload)]),
@@ -57,8 +59,6 @@ export async function runWorker(context: Context, signal: AbortSignal): Promise<
         ...getWorkerOptions(context),
         concurrency: CONCURRENCY,
         parsedCronItems: CRON_ITEMS,
-        // Unbatched, a failure to record a job's result is an unhandled rejection.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
       const abortListener = addAbortListener(signal, () => void runner.stop());
       await runner.promise.finally(() => abortListener[Symbol.dispose]());

@@ -45,8 +45,9 @@ export async function plantScene(server) {
   await viewer.put(`/spots/${spotId}/follow`, { muted: false });
 
   const sharedSessionId = await createSession(host, { spotId, startsAt });
-  for (const rider of [author, viewer])
+  for (const rider of [author, viewer]) {
     await rider.put(`/sessions/${sharedSessionId}/attendance`, { state: 'going' });
+  }
 
   const ids = {
     rider: author.id,
@@ -73,8 +74,9 @@ export async function plantScene(server) {
 
   const tripId = randomUUID();
   await viewer.put(`/trips/${tripId}`, { cityId: 1, fromDate: '2027-08-12', toDate: '2027-08-14' });
-  for (const type of ['spot', 'place'])
+  for (const type of ['spot', 'place']) {
     await viewer.post(`/trips/${tripId}/items`, { type, itemId: ids[type] });
+  }
 
   return {
     author,

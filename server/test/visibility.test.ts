@@ -49,13 +49,14 @@ async function listInvisibleMarkers(viewer = scene.viewer) {
 }
 
 async function flagContent(reporter, types) {
-  for (const targetType of types)
+  for (const targetType of types) {
     await reporter.post('/flags', {
       targetType,
       targetId: scene.ids[targetType],
       reason: 'spam',
       text: '',
     });
+  }
 }
 
 async function flagByOthers(reporterCount) {
@@ -68,13 +69,14 @@ async function flagByOthers(reporterCount) {
 
 async function hideContent(types) {
   const moderator = await server.addModerator();
-  for (const targetType of types)
+  for (const targetType of types) {
     await moderator.post('/moderation/sanctions', {
       targetType,
       targetId: scene.ids[targetType],
       action: 'hide',
       reason: 'Spam',
     });
+  }
 }
 
 test.each([

@@ -46,7 +46,7 @@ export async function createAuthenticator(
       .select(['logins.id', 'riderId', 'role', 'status', 'plusExpiresAt'])
       .where(isAnyOf(eb.ref('logins.id'), bind('loginIds'))),
   );
-  const findLogin = createBatcher(MAX_LOGINS_PER_QUERY, async (loginIds: string[]) => {
+  const findLogin = createBatcher({ maxSize: MAX_LOGINS_PER_QUERY }, async (loginIds: string[]) => {
     const logins = new Map((await selectLogins({ loginIds })).map((login) => [login.id, login]));
     return (loginId) => logins.get(loginId);
   });

@@ -1,6 +1,6 @@
 import type { Me } from '@kitesurf/domain/rider';
 import { sql } from 'kysely';
-import type { BindParameter } from '../db/prepared-query';
+import type { BindParameter, SqlTypes } from '../db/prepared-query';
 import type { Operand } from '../db/sql';
 
 /** Who is asking, and when by the server's clock. */
@@ -18,6 +18,12 @@ export interface Caller extends ViewerValues, Pick<Me, 'role' | 'status'> {
   loginId: string;
   tokenExpiresAt: Date;
 }
+
+export const VIEWER_TYPES: SqlTypes<ViewerValues> = {
+  riderId: 'uuid',
+  hasPlus: 'boolean',
+  now: 'timestamptz',
+};
 
 export function bindViewer(bind: BindParameter<ViewerValues>): Viewer {
   return { riderId: bind('riderId'), hasPlus: bind('hasPlus'), now: bind('now') };

@@ -10,12 +10,12 @@ export const FLAG_EXEMPT_TYPES: readonly ContentType[] = ['rider', 'spot'];
 /** These stay, without a name, after their author deletes the account. */
 const ANONYMIZED_TYPES: readonly ContentType[] = ['session', 'message'];
 
-// NOT EXISTS throughout: NOT IN would drop rows whose author is null.
+/** Reads the viewer's blocks once, not per row. IS NOT TRUE keeps rows whose author is null. */
 export function isUnblocked(viewer: Viewer, authorId: RiderId): Condition {
-  return sql`(
-    not exists (select from blocks where blocker_id = ${viewer.riderId} and blocked_id = ${authorId})
-    and not exists (select from blocks where blocked_id = ${viewer.riderId} and blocker_id = ${authorId})
-  )`;
+  return sql`(${authorId} = any(array(
+    select blocked_id from blocks where blocker_id = ${viewer.riderId}
+    union all select blocker_id from blocks where blocked_id = ${viewer.riderId}
+  )) is not true)`;
 }
 
 export function isAuthorVisible(

@@ -10,12 +10,17 @@ type Position = Expression<string>;
 export type Origin = Record<'cityId' | 'lat' | 'lng', number | null>;
 export type OriginOperands = Record<keyof Origin, Operand<number | null>>;
 
+/** To about 10 cm. A value such as 1e-320 would underflow in PostgreSQL. */
+function roundDegrees(degrees: number | undefined): number | null {
+  return degrees === undefined ? null : Number(degrees.toFixed(6));
+}
+
 export function findOrigin({ cityId, lat, lng }: OriginQuery): Origin | null {
   if ((lat === undefined) !== (lng === undefined)) {
     throw new ApiError('invalid_input', 'lat and lng must be given together');
   }
   if (cityId === undefined && lat === undefined) return null;
-  return { cityId: cityId ?? null, lat: lat ?? null, lng: lng ?? null };
+  return { cityId: cityId ?? null, lat: roundDegrees(lat), lng: roundDegrees(lng) };
 }
 
 export function requireOrigin(query: OriginQuery): Origin {

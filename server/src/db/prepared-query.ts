@@ -1,5 +1,8 @@
-import { sql, type Compilable, type RawBuilder } from 'kysely';
+import { sql, type ColumnDataType, type Compilable, type RawBuilder } from 'kysely';
+import { createBatcher } from '../platform/batcher';
 import type { Db } from './sql';
+
+const READ_BATCH_LIMITS = { maxSize: 8, maxConcurrency: 4 };
 
 class Placeholder {
   constructor(readonly name: PropertyKey) {}
@@ -22,4 +25,30 @@ export function prepareQuery<Values, Row>(
     const { rows } = await db.executeQuery<Row>({ ...compiled, parameters });
     return rows;
   };
+}
+
+export type SqlTypes<Values> = Record<keyof Values & string, ColumnDataType>;
+
+/**
+ * Evaluates a text expression for several concurrent calls in one statement, which spares each its
+ * own round trip and executor start. They also share a failure, so no valid value may cause one.
+ */
+export function prepareBatchedRead<Values>(
+  db: Db,
+  types: SqlTypes<Values>,
+  buildText: (bind: BindParameter<Values>) => RawBuilder<string | null>,
+): (values: Values) => Promise<string | null> {
+  const columns = Object.entries<string>(types).map(([name, type]) => sql.raw(`"${name}" ${type}`));
+  const selectTexts = prepareQuery(
+    db,
+    (bind: BindParameter<{ callsJson: string }>) => sql<{ text: string | null }>`
+      select ${buildText((name) => sql.raw(`calls."${String(name)}"`))} as text
+      from rows from (json_to_recordset(${bind('callsJson')}) as (${sql.join(columns)}))
+        with ordinality as calls
+      order by ordinality`,
+  );
+  return createBatcher(READ_BATCH_LIMITS, async (calls: Values[]) => {
+    const rows = await selectTexts({ callsJson: JSON.stringify(calls, Object.keys(types)) });
+    return (_, index) => rows[index]?.text ?? null;
+  });
 }

@@ -126,8 +126,9 @@ test('a client that stops reading is dropped while the others keep chatting', as
   const [burstCount, burstSize] = [60, 100];
   for (let burst = 0; burst < burstCount; burst++) {
     const sender = await joinChat(rider, threadId);
-    for (let index = 0; index < burstSize; index++)
+    for (let index = 0; index < burstSize; index++) {
       sender.sendFrame({ type: 'message', id: randomUUID(), threadId, text: '風'.repeat(1000) });
+    }
     await expect.poll(() => sender.messageTexts.length).toBe(burstSize);
     sender.socket.close();
   }

@@ -79,10 +79,11 @@ export function readCsv(bytes: Uint8Array, columns: CsvColumns): CsvRow[] {
     if (index <= headerIndex || record.every((cell) => cell === '')) return [];
     // Reading absent cells as empty would erase what is stored.
     const missingName = names.slice(record.length).find(Boolean);
-    if (missingName)
+    if (missingName) {
       throw new OperatorError(
         `Row ${index + 1}, column ${missingName}: the row ends before this column.`,
       );
+    }
     const strayIndex = record.findIndex((cell, cellIndex) => cell !== '' && !names[cellIndex]);
     if (strayIndex >= 0) {
       throw new OperatorError(

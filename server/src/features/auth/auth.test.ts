@@ -50,8 +50,9 @@ describe('signing up and in', () => {
 
   test('ten failures throttle the account on every instance', async () => {
     const { email } = await createAccount();
-    for (let attempt = 0; attempt < 10; attempt++)
+    for (let attempt = 0; attempt < 10; attempt++) {
       await postAuth('sign-in', { email, password: 'incorrect' });
+    }
     const otherInstance = new ApiClient((await server.addInstance()).context.settings.publicUrl);
     await expectError(
       otherInstance.request('POST', '/auth/sign-in', { email, password: PASSWORD }),

@@ -64,6 +64,12 @@ describe('delivery', () => {
     });
   });
 
+  test('the message with the longest encoding crosses instances', async () => {
+    const text = '\u0001'.repeat(1000);
+    await anaChat.sendMessage(threadId, text);
+    await expect.poll(() => hostChat.messageTexts).toEqual([text]);
+  });
+
   test('typing crosses instances', async () => {
     anaChat.sendFrame({ type: 'typing', threadId });
     await expect

@@ -3,14 +3,19 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Context } from '../../context';
 import type { Connection } from './connection';
 import { Room } from './room';
-import { loadActiveLoginIds, loadAudiences, loadMessages } from './room-queries';
+import {
+  loadActiveLoginIds,
+  loadAudiences,
+  loadMessages,
+  type StoredMessage,
+} from './room-queries';
 
 const RETRY_DELAY_MS = 500;
 
 export type HubEvent =
   | { type: 'riderChanged'; riderId: string }
   | { type: 'threadChanged'; threadId: string }
-  | { type: 'threadAdvanced'; threadId: string; sequence: number }
+  | { type: 'messageStored'; threadId: string; message: StoredMessage }
   | { type: 'typing'; threadId: string; riderId: string }
   | { type: 'joinRequested'; threadId: string; connection: Connection };
 
@@ -18,8 +23,8 @@ export type HubEvent =
  * Delivers thread events to this instance's sockets.
  *
  * PostgreSQL announces commits in order, so an access change is always queued before any later
- * message. Each batch refreshes the affected audiences first and then reads messages only up to
- * the announced sequence. A message therefore never meets an audience older than itself.
+ * message. Each batch refreshes the affected audiences first and then delivers messages only up
+ * to the announced sequence. A message therefore never meets an audience older than itself.
  */
 export class Hub {
   private readonly rooms = new Map<string, Room>();
@@ -106,11 +111,10 @@ export class Hub {
       .map((event) => event.riderId);
     const joins = events.filter((event) => event.type === 'joinRequested');
     const changedThreadIds = this.findChangedThreadIds(events, new Set(riderIds));
-    const sequences = new Map(
-      events
-        .filter((event) => event.type === 'threadAdvanced')
-        .map((event) => [event.threadId, event.sequence]),
-    );
+    const messages = events
+      .filter((event) => event.type === 'messageStored')
+      .map((event) => event.message);
+    const sequences = new Map(messages.map((message) => [message.threadId, message.sequence]));
 
     await this.closeRevokedConnections(riderIds);
     const staleThreadIds = new Set([...changedThreadIds, ...joins.map((join) => join.threadId)]);
@@ -122,7 +126,8 @@ export class Hub {
       this.rooms.get(audience.threadId)?.applyAudience(audience);
       sequences.set(audience.threadId, audience.lastSequence);
     }
-    await this.deliverMessages(sequences);
+    for (const message of messages) this.rooms.get(message.threadId)?.deliverIfNext(message);
+    await this.deliverMissedMessages(sequences);
 
     for (const threadId of changedThreadIds) this.rooms.get(threadId)?.requestResync();
     for (const { threadId, connection } of joins) {
@@ -165,7 +170,7 @@ export class Hub {
     }
   }
 
-  private async deliverMessages(sequences: Map<string, number>): Promise<void> {
+  private async deliverMissedMessages(sequences: Map<string, number>): Promise<void> {
     // Captured before the read, because a room can be dropped and recreated while it runs.
     const rooms = new Map(
       [...sequences.keys()].map((threadId) => [threadId, this.rooms.get(threadId)]),

@@ -7,6 +7,7 @@ import { prepareQuery, type BindParameter } from '../../db/prepared-query';
 import { createBatcher } from '../../platform/batcher';
 import type { Connection } from './connection';
 import { ABSENCE_DELAY_SECONDS, notifyAbsentMembersJob } from './jobs';
+import { STORED_MESSAGE_COLUMNS } from './room-queries';
 
 const MAX_BATCH_SIZE = 1000;
 
@@ -21,6 +22,7 @@ export type MessageWriter = (message: IncomingMessage) => Promise<void>;
 /**
  * One statement checks access, numbers the messages, stores them and announces them. Row locks on
  * the threads make sequence order equal commit order; taking them by id avoids deadlocks.
+ * The longest message, fully escaped, fits the 8,000 bytes of a NOTIFY payload.
  */
 function buildInsert(
   bind: BindParameter<{ rowsJson: string; now: Date }>,
@@ -35,8 +37,11 @@ function buildInsert(
       from rows from (
         json_to_recordset(${bind('rowsJson')}) as (id uuid, "threadId" uuid, "loginId" uuid, text text)
       ) with ordinality as incoming (id, thread_id, login_id, text, row_number)
-      join logins on logins.id = incoming.login_id
-      join riders as sender on sender.id = logins.rider_id and sender.status = 'active'
+      cross join lateral (
+        select riders.id, plus_expires_at from logins join riders on riders.id = logins.rider_id
+        where logins.id = incoming.login_id and status = 'active'
+        offset 0 -- Stops the planner from hashing all riders for each batch.
+      ) as sender
       where ${canChatInThread(referToViewer('sender', bind('now')), sql`incoming.thread_id`)}
     ), locked as (
       select threads.id, counts.message_count
@@ -47,17 +52,19 @@ function buildInsert(
     ), advanced as (
       update threads set last_sequence = last_sequence + message_count, active_at = ${bind('now')}
       from locked where threads.id = locked.id
-      returning threads.id, last_sequence, last_sequence - message_count as base_sequence
+      returning threads.id, last_sequence - message_count as base_sequence
     ), inserted as (
       insert into messages (id, thread_id, sender_id, text, created_at, sequence)
       select permitted.id, thread_id, sender_id, text, ${bind('now')},
         base_sequence + row_number() over (partition by thread_id order by row_number)
       from permitted join advanced on advanced.id = permitted.thread_id
+      order by thread_id, row_number
       on conflict (id) do nothing
+      returning ${STORED_MESSAGE_COLUMNS}
     )
     select
       to_json(array(select row_number - 1 from permitted)) as accepted_indexes,
-      (select count(pg_notify('thread_advanced', id || ' ' || last_sequence)) from advanced),
+      (select count(pg_notify('message_stored', to_json(inserted)::text)) from inserted),
       ${sendsPushes ? notifyAbsentMembersJob.buildEnqueueCall(jobPayload, ABSENCE_DELAY_SECONDS) : sql`null`}
   `;
 }
@@ -86,7 +93,7 @@ export function createMessageWriter({ db, clock, push, logger }: Context): Messa
     }
   }
 
-  const storeMessage = createBatcher(MAX_BATCH_SIZE, storeBatch);
+  const storeMessage = createBatcher({ maxSize: MAX_BATCH_SIZE }, storeBatch);
   return async (message) => {
     const { id } = message.row;
     const isAccepted = await storeMessage(message);

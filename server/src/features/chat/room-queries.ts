@@ -30,6 +30,9 @@ export interface StoredMessage {
   createdAt: string;
 }
 
+export const STORED_MESSAGE_COLUMNS = sql`
+  id, thread_id as "threadId", sequence, sender_id as "senderId", text, created_at as "createdAt"`;
+
 export interface SequenceRange {
   threadId: string;
   afterSequence: number;
@@ -71,8 +74,7 @@ export async function loadMessages(db: Db, ranges: SequenceRange[]): Promise<Sto
     from json_to_recordset(${JSON.stringify(ranges)})
       as range ("threadId" uuid, "afterSequence" int, "throughSequence" int)
     cross join lateral (
-      select id, "threadId", sequence, sender_id as "senderId", text, created_at as "createdAt"
-      from messages
+      select ${STORED_MESSAGE_COLUMNS} from messages
       where thread_id = "threadId" and not hidden
         and sequence > "afterSequence" and sequence <= "throughSequence"
       order by sequence

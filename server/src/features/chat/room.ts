@@ -74,6 +74,13 @@ export class Room {
     this.deliveredSequence = range.throughSequence;
   }
 
+  /** After a gap in the announcements, the table decides instead. */
+  deliverIfNext(message: StoredMessage): void {
+    if (message.sequence - 1 !== this.deliveredSequence) return;
+    this.deliveredSequence = message.sequence;
+    this.deliverMessage(message);
+  }
+
   deliverMessage(message: StoredMessage): void {
     const sender = message.senderId ? this.members.get(message.senderId) : undefined;
     // The cache cannot judge a sender who has just left, so clients reload the history instead.

@@ -7,6 +7,7 @@ import { listenForEvents } from '../../platform/listener';
 import { Connection } from './connection';
 import { handleFrame, type ChatServices } from './frames';
 import type { Hub } from './hub';
+import type { StoredMessage } from './room-queries';
 
 const MAX_FRAMES_PER_HEARTBEAT = 500;
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
@@ -63,9 +64,9 @@ export async function feedHub(
       rider_notified: (riderId) => hub.notifyRider(riderId),
       rider_changed: (riderId) => hub.enqueueEvent({ type: 'riderChanged', riderId }),
       thread_changed: (threadId) => hub.enqueueEvent({ type: 'threadChanged', threadId }),
-      thread_advanced(payload) {
-        const [threadId = '', sequence] = payload.split(' ');
-        hub.enqueueEvent({ type: 'threadAdvanced', threadId, sequence: Number(sequence) });
+      message_stored(payload) {
+        const message = JSON.parse(payload) as StoredMessage;
+        hub.enqueueEvent({ type: 'messageStored', threadId: message.threadId, message });
       },
       rider_typing(payload) {
         const [threadId = '', riderId = ''] = payload.split(' ');

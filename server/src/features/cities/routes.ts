@@ -8,6 +8,7 @@ import { searchTextSchema } from '@kitesurf/domain/fields';
 import { createPageSchema } from '@kitesurf/domain/page';
 import * as z from 'zod';
 import type { Context } from '../../context';
+import { planForSearch } from '../../db/search';
 import { requireOrigin } from '../../db/geo';
 import type { Api } from '../../platform/http/api';
 import { getNearestCity, listNearestCitiesWithSpots, searchCities } from './queries';
@@ -22,8 +23,8 @@ export function registerCityRoutes(api: Api, { db }: Context): void {
         response: { 200: createPageSchema(citySchema) },
       },
     },
-    async ({ query }) => ({
-      items: query.q ? await searchCities(db, query.q) : [],
+    async ({ query: { q } }) => ({
+      items: q ? await planForSearch(db, q, (planned) => searchCities(planned, q)) : [],
       nextCursor: null,
     }),
   );

@@ -62,8 +62,9 @@ test.each([
 test('the usual difference counts only the current source', async () => {
   const reporters = [rider, await server.addRider(), await server.addRider()];
   for (let day = 0; day < 4; day++) {
-    for (const [index, reporter] of reporters.entries())
+    for (const [index, reporter] of reporters.entries()) {
       await reportConditions(reporter, spotId, { windKn: 20 + index });
+    }
     server.clock.advanceMinutes(24 * 60);
   }
   expect(await rider.get(`/spots/${spotId}/forecast-bias`)).toEqual({

@@ -9,6 +9,7 @@ import {
 } from '@kitesurf/domain/listing';
 import { createPageSchema } from '@kitesurf/domain/page';
 import type { Context } from '../../context';
+import { planForSearch } from '../../db/search';
 import { NO_CONTENT, type Api } from '../../platform/http/api';
 import { editListing, postListing, updateOwnListing } from './commands';
 import { getListing, listListings } from './queries';
@@ -23,7 +24,8 @@ export function registerGearRoutes(api: Api, { db }: Context): void {
         response: { 200: createPageSchema(listingSummarySchema) },
       },
     },
-    ({ caller, query }) => listListings(db, caller, query),
+    ({ caller, query }) =>
+      planForSearch(db, query.q, (planned) => listListings(planned, caller, query)),
   );
 
   api.get(

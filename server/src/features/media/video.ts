@@ -26,8 +26,9 @@ export async function remuxVideo(bytes: Buffer): Promise<Buffer> {
   }
   // A truncated file still declares its full duration.
   const declaredSeconds = (await input.getDurationFromMetadata()) ?? 0;
-  if (durationSeconds < declaredSeconds - DURATION_TOLERANCE_SECONDS)
+  if (durationSeconds < declaredSeconds - DURATION_TOLERANCE_SECONDS) {
     throw new Error('The video is truncated');
+  }
   const target = new BufferTarget();
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target });
   // By default the input's tags are copied, location included.

@@ -102,8 +102,9 @@ async function applyDecision(
 ): Promise<void> {
   const { action, targetType, targetId } = decision;
   const changedTarget = await runEffect(transaction, decision, 'apply', caller.now);
-  if (basis === 'target' && !changedTarget)
+  if (basis === 'target' && !changedTarget) {
     throw new ApiError('already_decided', 'The target is already decided');
+  }
   const actionId = await logDecision(transaction, caller, { ...decision, changedTarget });
   if (basis === 'target' && action !== 'hide') return;
 
@@ -116,8 +117,9 @@ async function applyDecision(
     })
     .where((flag) => flag.and({ targetType, targetId, status: 'open' }))
     .executeTakeFirst();
-  if (basis === 'flags' && numUpdatedRows === 0n)
+  if (basis === 'flags' && numUpdatedRows === 0n) {
     throw new ApiError('already_decided', 'The target has no open flags');
+  }
 }
 
 export function makeDecision(
@@ -142,8 +144,9 @@ export function makeDecision(
     }
     // The content is hidden too, or it would return once its flags no longer counted.
     await applyDecision(transaction, caller, { ...decision, action: 'hide' }, basis);
-    if (await runEffect(transaction, decision, 'apply', caller.now))
+    if (await runEffect(transaction, decision, 'apply', caller.now)) {
       await logDecision(transaction, caller, { ...decision, changedTarget: true });
+    }
   });
 }
 

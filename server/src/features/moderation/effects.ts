@@ -113,8 +113,9 @@ export async function runEffect(
   if (action === 'dismiss') return false;
   if (action === 'suspend') return changeSuspension(db, decision, direction, now);
   if (targetType === 'verification') return changeVerification(db, decision, direction);
-  if (targetType === 'spot' && action === 'hide' && direction === 'apply')
+  if (targetType === 'spot' && action === 'hide' && direction === 'apply') {
     await cancelFutureSessions(db, { spotId: targetId }, now);
+  }
   if (isSubmission(targetType)) return changeSubmission(db, targetType, decision, direction);
   if (targetType === 'rider') {
     throw new ApiError('invalid_input', 'A rider can be suspended but not hidden');

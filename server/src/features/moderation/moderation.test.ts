@@ -154,12 +154,13 @@ test('suspending a host cancels their sessions with notice, and an undo leaves t
 
 test('edits are undone newest first', async () => {
   const spotId = await server.addSpot({ name: 'Original' });
-  for (const name of ['Second', 'Third'])
+  for (const name of ['Second', 'Third']) {
     await moderator.put(`/moderation/spots/${spotId}`, {
       ...SPOT_DEFAULTS,
       name,
       reason: 'Spelling',
     });
+  }
   await expectError(undoDecision(1), 'cannot_undo');
   await undoDecision(0);
   expect((await bystander.get(`/spots/${spotId}`)).spot.name).toBe('Second');

@@ -2,6 +2,7 @@ import { idParamsSchema } from '@kitesurf/domain/fields';
 import { createPageSchema } from '@kitesurf/domain/page';
 import { riderProfileSchema, riderQuerySchema, riderSchema } from '@kitesurf/domain/rider';
 import type { Context } from '../../context';
+import { planForSearch } from '../../db/search';
 import { NO_CONTENT, type Api } from '../../platform/http/api';
 import { connectWithRider, removeConnection } from './connections';
 import { getRiderProfile, listConnections, searchRiders } from './queries';
@@ -15,7 +16,8 @@ export function registerRiderRoutes(api: Api, { db }: Context): void {
   api.get(
     '/riders',
     { schema: { summary: 'Search riders by name, city, sport and level', ...listSchema } },
-    ({ caller, query }) => searchRiders(db, caller, query),
+    ({ caller, query }) =>
+      planForSearch(db, query.q, (planned) => searchRiders(planned, caller, query)),
   );
 
   api.get(

@@ -71,10 +71,11 @@ export async function inviteRiders(
     throw new ApiError('invitee_unavailable', 'A rider in inviteeIds was not found');
   }
   const freeRider = exclusive && invitees.find((rider) => !hasPlus(rider.plusExpiresAt, host.now));
-  if (freeRider)
+  if (freeRider) {
     throw new ApiError('invitee_needs_plus', 'An exclusive session accepts only Plus riders', {
       name: freeRider.name,
     });
+  }
   const invited = await transaction
     .insertInto('attendances')
     .values(invitees.map(({ id }) => ({ sessionId, riderId: id, state: 'invited' as const })))

@@ -1,10 +1,10 @@
 import { wrapLongitude, type Bounds } from '@kitesurf/domain/geo';
 import type { PageQuery } from '@kitesurf/domain/page';
 import type { SpotQuery } from '@kitesurf/domain/spot';
-import { bindViewer, type ViewerValues } from '../../access/viewer';
+import { bindViewer, VIEWER_TYPES, type ViewerValues } from '../../access/viewer';
 import { locateOrigin, requireOrigin, type Origin } from '../../db/geo';
-import { prepareQuery, type BindParameter } from '../../db/prepared-query';
-import { matchesSearch } from '../../db/search';
+import { prepareBatchedRead } from '../../db/prepared-query';
+import { matchesSearch, planForSearch } from '../../db/search';
 import { eb, type Db } from '../../db/sql';
 import { ApiError, requireFound } from '../../platform/api-error';
 import {
@@ -38,31 +38,41 @@ function getCenter({ south, west, north, east }: Bounds): Origin {
   return { cityId: null, lat: (south + north) / 2, lng: wrapLongitude(west + lngSpan / 2) };
 }
 
-export function createSpotReader(db: Db): SpotReader {
-  const selectPage = prepareQuery(db, (bind: BindParameter<ViewerValues & { spotId: string }>) =>
-    db.selectNoFrom(selectSpotPageJson(bindViewer(bind), bind('spotId')).as('json')),
-  );
-  const selectNearby = prepareQuery(db, (bind: BindParameter<ViewerValues & Origin & RowRange>) => {
-    const request = {
-      viewer: bindViewer(bind),
-      origin: { cityId: bind('cityId'), lat: bind('lat'), lng: bind('lng') },
-      offset: bind('offset'),
-      limit: bind('limit'),
-    };
-    return db.selectNoFrom(selectNearbySpotsJson(request).as('json'));
-  });
+async function selectFiltered(db: Db, request: SpotListRequest): Promise<string> {
+  const { json } = await db
+    .selectNoFrom(selectSpotListJson(request).as('json'))
+    .executeTakeFirstOrThrow();
+  return json;
+}
 
-  async function selectFiltered(request: SpotListRequest): Promise<string> {
-    const { json } = await db
-      .selectNoFrom(selectSpotListJson(request).as('json'))
-      .executeTakeFirstOrThrow();
-    return json;
-  }
+export function createSpotReader(db: Db): SpotReader {
+  const selectPage = prepareBatchedRead<ViewerValues & { spotId: string }>(
+    db,
+    { ...VIEWER_TYPES, spotId: 'uuid' },
+    (bind) => selectSpotPageJson(bindViewer(bind), bind('spotId')),
+  );
+  const selectNearby = prepareBatchedRead<ViewerValues & Origin & RowRange>(
+    db,
+    {
+      ...VIEWER_TYPES,
+      cityId: 'integer',
+      lat: 'float8',
+      lng: 'float8',
+      offset: 'integer',
+      limit: 'integer',
+    },
+    (bind) =>
+      selectNearbySpotsJson({
+        viewer: bindViewer(bind),
+        origin: { cityId: bind('cityId'), lat: bind('lat'), lng: bind('lng') },
+        offset: bind('offset'),
+        limit: bind('limit'),
+      }),
+  );
 
   return {
     async readSpotPage(viewer, spotId) {
-      const [row] = await selectPage({ ...viewer, spotId });
-      return requireFound(row?.json, 'spot');
+      return requireFound(await selectPage({ ...viewer, spotId }), 'spot');
     },
     async readSpotList(viewer, query) {
       const origin = requireOrigin(query);
@@ -71,13 +81,14 @@ export function createSpotReader(db: Db): SpotReader {
           matchesSearch(eb.ref('spots.searchText'), query.q),
           eb(locateOrigin(origin), 'is not', null),
         ]);
-        return selectFiltered({ viewer, origin, filter, ...parseRange(query) });
+        const request = { viewer, origin, filter, ...parseRange(query) };
+        return planForSearch(db, query.q, (planned) => selectFiltered(planned, request));
       }
-      const [row] = await selectNearby({ ...viewer, ...origin, ...parseRange(query) });
-      return requireFound(row, 'spot list').json;
+      const json = await selectNearby({ ...viewer, ...origin, ...parseRange(query) });
+      return requireFound(json, 'spot list');
     },
     readSpotsInView: (viewer, query) =>
-      selectFiltered({
+      selectFiltered(db, {
         viewer,
         origin: getCenter(query),
         filter: isWithinBounds(query),

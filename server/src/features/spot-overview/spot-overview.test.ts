@@ -81,3 +81,23 @@ test.each([
   const body = await rider.get(getPath());
   expect(schema.parse(body)).toEqual(body);
 });
+
+test('concurrent reads, which share a statement, each get their own answer', async () => {
+  const riders = await Promise.all([1, 2, 3].map(() => server.addRider()));
+  const spotIds = await Promise.all(riders.map((rider) => addPendingSpot(rider)));
+  const readIds = await Promise.all(
+    riders.flatMap((rider) =>
+      spotIds.map(async (id) => (await rider.request('GET', `/spots/${id}`)).body.spot?.id),
+    ),
+  );
+  expect(readIds).toEqual(
+    spotIds.flatMap((ownId) => spotIds.map((id) => (id === ownId ? id : undefined))),
+  );
+});
+
+test.each(['lat=89.9999999&lng=1e-320', 'cityId=2147483647', 'lat=90&lng=180&cursor=999999'])(
+  'the extreme origin %s gives an empty list',
+  async (query) => {
+    expect(await (await server.addRider()).list(`/spots?${query}`)).toEqual([]);
+  },
+);

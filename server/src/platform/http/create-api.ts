@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { CLOSE_CODES } from '@kitesurf/domain/chat';
@@ -30,8 +29,17 @@ const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
 // Long enough for a 20 MB video on a weak connection.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 
+const COMMON_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy':
+    "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
 export interface NetworkSettings {
-  /** Browser origins that may call the API and load media. */
+  /** Browser origins that may call the API. */
   allowedOrigins: string[];
   /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
@@ -43,7 +51,7 @@ function setNoContentStatus(_: FastifyRequest, reply: FastifyReply, done: () => 
 }
 
 function setCommonHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
-  reply.header('x-request-id', request.id).header('cache-control', 'no-store');
+  reply.headers(COMMON_HEADERS).header('x-request-id', request.id);
   done();
 }
 
@@ -104,20 +112,6 @@ export async function createApi(
   api.addHook('onRequest', setCommonHeaders);
   api.addHook('onResponse', logResponse);
 
-  await api.register(helmet, {
-    crossOriginResourcePolicy: {
-      policy: allowedOrigins.length > 0 ? 'cross-origin' : 'same-origin',
-    },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: "'none'",
-        styleSrc: "'unsafe-inline'",
-        formAction: "'self'",
-        frameAncestors: "'none'",
-      },
-    },
-  });
   if (allowedOrigins.length > 0) {
     await api.register(cors, {
       origin: allowedOrigins,
