@@ -16,7 +16,6 @@ import { readPosition } from '../src/features/cities/position';
 import { pickMedia } from '../src/features/media/pick-media';
 import { initializeTranslations } from '../src/i18n/translations';
 
-
 const device = createNativeDevice();
 const { location, media, notifications, sharing, MapView, DateTimeInput } = device;
 const coords = { latitude: -3.6, longitude: -38.7, accuracy: 12 };

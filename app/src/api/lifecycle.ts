@@ -10,8 +10,9 @@ function handleNetworkState({ isConnected }: NetworkState): void {
 function handleAppState(state: AppStateStatus): void {
   focusManager.setFocused(state !== 'background');
   // A change of connection in the background may have gone unreported.
-  if (state === 'active')
+  if (state === 'active') {
     getNetworkStateAsync().then(handleNetworkState, () => onlineManager.setOnline(true));
+  }
 }
 
 /** Tells the query cache when the app returns to the foreground or regains a connection. */

@@ -1,9 +1,12 @@
 import type { Message } from '@kitesurf/domain/chat';
 import type { Page } from '@kitesurf/domain/page';
 import {
+  noop,
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryExecuteOptions,
+  type QueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -38,17 +41,16 @@ function fetchHistoryPage(api: ApiClient, id: string, cursor?: string): Promise<
   );
 }
 
-export function useHistory(threadId: string): {
-  query: UseQueryResult<History>;
-  loadOlderMessages: () => void;
-} {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
+function buildHistoryOptions(
+  api: ApiClient,
+  queryClient: QueryClient,
+  threadId: string,
+): QueryExecuteOptions<History> {
   const queryKey = getHistoryKey(threadId);
   const getCachedMessages = (): Message[] =>
     queryClient.getQueryData<History>(queryKey)?.items ?? [];
 
-  const query = useQuery({
+  return {
     queryKey,
     // Structural sharing compares by index, so one new message would copy, and re-render, all rows.
     structuralSharing: false,
@@ -63,7 +65,26 @@ export function useHistory(threadId: string): {
         getCachedMessages().filter(({ sequence }) => sequence > knownSequence),
       );
     },
-  });
+  };
+}
+
+/** Lets a thread's messages load together with its screen, instead of after it. */
+export function usePrefetchHistory(): (threadId: string) => void {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  // The thread's screen reports a failure.
+  return (threadId) =>
+    void queryClient.query(buildHistoryOptions(api, queryClient, threadId)).catch(noop);
+}
+
+export function useHistory(threadId: string): {
+  query: UseQueryResult<History>;
+  loadOlderMessages: () => void;
+} {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = getHistoryKey(threadId);
+  const query = useQuery(buildHistoryOptions(api, queryClient, threadId));
 
   const olderPage = useMutation({
     async mutationFn(cursor: string) {

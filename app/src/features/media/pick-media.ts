@@ -38,8 +38,9 @@ export async function pickMedia(request: PickRequest): Promise<PickedFile[]> {
   const { assets } = await launchPicker(request);
   return (assets ?? []).slice(0, request.maxCount ?? 1).flatMap(({ uri, type, duration }) => {
     // Checked here too, to spare the rider a long upload. Phones give the duration in milliseconds.
-    if (!duration || !isVideoTooLong(duration / 1000))
+    if (!duration || !isVideoTooLong(duration / 1000)) {
       return { uri, kind: type === 'video' ? 'video' : 'photo' };
+    }
     showErrorToast(new AppError('video_too_long', { limit: MAX_VIDEO_SECONDS }));
     return [];
   });

@@ -1,3 +1,4 @@
+import { ATTENDING_STATES } from '@kitesurf/domain/session';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { CountBadge, Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { useNow } from '../../ui/use-now';
+import { usePrefetchHistory } from '../chat/history';
 import { AvatarLink } from '../riders/avatar';
 
 export function describeSchedule(
@@ -41,11 +43,16 @@ export function SessionStatusTags({
 
 export function SessionRow({ session }: { session: Schema<'SessionSummary'> }): ReactNode {
   const { id, spot, host, ownState, goingCount, unreadCount, status } = session;
+  const prefetchHistory = usePrefetchHistory();
+  function openSession(): void {
+    if (session.ownState && ATTENDING_STATES.includes(session.ownState)) prefetchHistory(id);
+    router.push(`/sessions/${id}`);
+  }
   return (
     <Row gap={4} align="flex-start">
       {host && <AvatarLink rider={host} />}
       <Column grows>
-        <Touchable role="link" onPress={() => router.push(`/sessions/${id}`)}>
+        <Touchable role="link" onPress={openSession}>
           <Column gap={4}>
             <Row>
               <Text variant="strong" grows numberOfLines={2}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../api/me';
 import { usePagedQuery } from '../../api/queries';
+import { usePrefetchHistory } from '../../features/chat/history';
 import { Upsell } from '../../features/plus/upsell';
 import { RiderRow } from '../../features/riders/rider-row';
 import { formatAge } from '../../i18n/format';
@@ -15,6 +16,7 @@ import { useNow } from '../../ui/use-now';
 
 export function MessagesScreen(): ReactNode {
   const { t } = useTranslation();
+  const prefetchHistory = usePrefetchHistory();
   const { plus } = useMe();
   const now = useNow();
   const query = usePagedQuery('/direct-threads', {});
@@ -29,7 +31,10 @@ export function MessagesScreen(): ReactNode {
           <RiderRow
             rider={peer}
             detail={lastMessage?.text}
-            onPress={() => router.push(`/messages/${id}`)}
+            onPress={() => {
+              prefetchHistory(id);
+              router.push(`/messages/${id}`);
+            }}
             trailing={
               <Column gap={4} align="flex-end">
                 {lastMessage && (

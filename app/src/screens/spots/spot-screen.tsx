@@ -3,7 +3,7 @@ import { getForecastInterval } from '@kitesurf/domain/forecast';
 import { getLocalTime } from '@kitesurf/domain/local-time';
 import { isWithinInterval } from '@kitesurf/domain/time';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../api/client';
 import { useMe } from '../../api/me';
@@ -57,6 +57,8 @@ function SpotView({ spot, query, tide, usualBias }: SpotViewProps): ReactNode {
   const forecast = useForecast(spot);
   const [selection, setSelection] = useForecastSelection(spot.timeZone);
   const page = query.data;
+  // False for the first render, so that the forecast shows before the panels below it are built.
+  const hasPainted = useDeferredValue(true, false);
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), forecast.refetch()]);
   return (
     <Page>
@@ -78,24 +80,22 @@ function SpotView({ spot, query, tide, usualBias }: SpotViewProps): ReactNode {
           onShare={() => router.push(`/spots/${spot.id}/share?date=${selection.date}`)}
         />
         {page ? (
-          <>
-            <ReportsPanel
-              page={page}
-              forecastSource={forecast.data?.source}
-              usualBias={usualBias}
-            />
-            <RidersHerePanel page={page} />
-            <UpcomingSessionsPanel page={page} />
-          </>
+          <ReportsPanel page={page} forecastSource={forecast.data?.source} usualBias={usualBias} />
         ) : (
           <Placeholder query={query} />
         )}
-        <SunAndTidePanel spot={spot} date={selection.date} tide={tide} />
-        <Panel title={t('spots.about')}>
-          <SpotFacts spot={spot} />
-          <DirectionsButton point={spot} />
-        </Panel>
-        {page && <AccountsPanel page={page} />}
+        {hasPainted && (
+          <>
+            {page && <RidersHerePanel page={page} />}
+            {page && <UpcomingSessionsPanel page={page} />}
+            <SunAndTidePanel spot={spot} date={selection.date} tide={tide} />
+            <Panel title={t('spots.about')}>
+              <SpotFacts spot={spot} />
+              <DirectionsButton point={spot} />
+            </Panel>
+            {page && <AccountsPanel page={page} />}
+          </>
+        )}
       </ScrollBody>
       <Footer>
         <CheckInButton spot={spot} isCheckedIn={page?.isCheckedIn ?? false} />
