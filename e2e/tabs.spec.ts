@@ -29,18 +29,21 @@ test('Check 12: tapping Explore again scrolls its list to the top', async ({
   openPhone,
 }) => {
   const rider = await addRider('Ana');
-  for (let index = 0; index < 40; index++)
+  for (let index = 0; index < 40; index++) {
     await server.addPlace({ name: `School ${index}` }, rider);
+  }
   await expectScrollToTop(await openPhone(rider), 'Explore');
 });
 
 test('every other tab scrolls to the top too', async ({ addRider, planSession, openPhone }) => {
   const rider = await addRider('Ana');
-  for (let index = 0; index < 12; index++)
+  for (let index = 0; index < 12; index++) {
     await Promise.all([postListing(rider), planSession(rider)]);
+  }
   const phone = await openPhone(rider);
-  for (const tabName of ['Spots', 'Sessions', 'Gear', 'Profile'])
+  for (const tabName of ['Spots', 'Sessions', 'Gear', 'Profile']) {
     await expectScrollToTop(phone, tabName);
+  }
 });
 
 test('a search within a category leads to contacts and a map pin', async ({

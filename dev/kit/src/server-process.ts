@@ -26,7 +26,7 @@ export class ServerProcess implements AsyncDisposable {
 
   static async start(
     settings: NodeJS.ProcessEnv,
-    script: string = 'server/src/main.ts',
+    script = 'server/src/main.ts',
   ): Promise<ServerProcess> {
     const port = await getPort();
     const url = `http://127.0.0.1:${port}`;
@@ -61,6 +61,9 @@ export class ServerProcess implements AsyncDisposable {
       stdio: ['ignore', log, log],
     });
     log.close();
+    const killChild = (): void => void this.child?.kill('SIGKILL');
+    process.once('exit', killChild);
+    this.child.once('exit', () => process.off('exit', killChild));
     for (let attempt = 0; attempt < MAX_HEALTH_CHECKS && this.child.exitCode === null; attempt++) {
       if (await fetch(`${this.url}/health`).catch(() => null)) return;
       await delay(100);

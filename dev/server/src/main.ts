@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+
 import { createServer as createTcpServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from '@kitesurf/kit/databases';
@@ -15,7 +17,8 @@ import { createServer } from '@kitesurf/server/server';
 import { forecastSettingsSchema, portSchema, readSettings } from '@kitesurf/server/settings';
 import { runWorker } from '@kitesurf/server/worker';
 import type { ResultPromise } from 'execa';
-import { lanNetwork } from 'lan-network';
+
+import * as z from 'zod';
 import { DEMO_RIDERS } from './demo/riders';
 import { seedDemo } from './demo/seed-demo';
 import { registerDevRoutes } from './dev-routes';
@@ -26,7 +29,15 @@ const devSettingsSchema = forecastSettingsSchema.extend({
   FORECAST_SOURCE: forecastSettingsSchema.shape.FORECAST_SOURCE.default('bundled'),
   PORT: portSchema.default(3000),
   APP_PORT: portSchema.default(8081),
+  LAN_ADDRESS: z.hostname().default(findLanAddress),
 });
+
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? 'localhost'
+  );
+}
 
 async function requireFreePort(port: number): Promise<void> {
   const probe = createTcpServer().listen(port, '127.0.0.1');
@@ -40,7 +51,7 @@ function startBundler(servesPhone: boolean, port: number, apiUrl: string): Resul
   return servesPhone
     ? runExpo([...args, '--dev-client'], {
         cwd: new URL('../../phone', import.meta.url),
-        env,
+        env: { ...env, REACT_NATIVE_PACKAGER_HOSTNAME: new URL(apiUrl).hostname },
         stdio: 'inherit',
         reject: false,
       })
@@ -65,7 +76,7 @@ async function runDevServer(): Promise<void> {
   const parts = createLocalParts(databaseUrl, MEDIA_DIRECTORY);
   await migrateDatabase(parts);
 
-  const publicUrl = `http://${servesPhone ? (await lanNetwork()).address : 'localhost'}:${settings.PORT}`;
+  const publicUrl = `http://${servesPhone ? settings.LAN_ADDRESS : 'localhost'}:${settings.PORT}`;
   const browserUrl = `http://localhost:${settings.APP_PORT}`;
   const browserSettings = {
     appUrl: `${browserUrl}/`,
