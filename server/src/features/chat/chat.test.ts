@@ -70,6 +70,14 @@ describe('delivery', () => {
     await expect.poll(() => hostChat.messageTexts).toEqual([text]);
   });
 
+  test('a rider whose suspension was lifted is heard on every instance', async () => {
+    await server.updateRider(ana, { status: 'suspended' });
+    await expect.poll(() => hostChat.frames).toContainEqual({ type: 'resync', threadId });
+    await server.updateRider(ana, { status: 'active' });
+    await (await joinChat(ana, threadId, secondUrl)).sendMessage(threadId, 'I am back');
+    await expect.poll(() => hostChat.messageTexts).toEqual(['I am back']);
+  });
+
   test('typing crosses instances', async () => {
     anaChat.sendFrame({ type: 'typing', threadId });
     await expect

@@ -142,7 +142,9 @@ export class Hub {
   private findChangedThreadIds(events: HubEvent[], riderIds: Set<string>): Set<string> {
     const threadEvents = events.filter((event) => 'threadId' in event);
     const roomsOfRiders =
-      riderIds.size === 0 ? [] : [...this.rooms].filter(([, room]) => room.hasAnyMember(riderIds));
+      riderIds.size === 0
+        ? []
+        : [...this.rooms].filter(([, room]) => room.hasAnyParticipant(riderIds));
     return new Set([
       ...threadEvents
         .filter((event) => event.type === 'threadChanged')

@@ -19,6 +19,8 @@ export interface Audience {
   threadId: string;
   lastSequence: number;
   members: Member[];
+  /** Also those who cannot chat now, such as a rider whose Plus has ended. */
+  participantIds: string[];
 }
 
 export interface StoredMessage {
@@ -46,6 +48,7 @@ export async function loadAudiences(db: Db, threadIds: string[], now: Date): Pro
   const { rows } = await sql<Audience>`
     select
       room.id as thread_id,
+      participants.ids as participant_ids,
       coalesce((select last_sequence from threads where id = room.id), 0) as last_sequence,
       to_json(array(
         select json_build_object(

@@ -7,6 +7,7 @@ export class Room {
   private readonly connections = new Set<Connection>();
   private readonly applicants = new Set<Connection>();
   private members = new Map<string, Member>();
+  private participantIds: string[] = [];
   /** Null until the first audience arrives. */
   private deliveredSequence: number | null = null;
   private audienceExpiresAtMs = Infinity;
@@ -17,8 +18,8 @@ export class Room {
     return this.connections.size + this.applicants.size === 0;
   }
 
-  hasAnyMember(riderIds: Set<string>): boolean {
-    return [...this.members.keys()].some((riderId) => riderIds.has(riderId));
+  hasAnyParticipant(riderIds: Set<string>): boolean {
+    return this.participantIds.some((riderId) => riderIds.has(riderId));
   }
 
   isAudienceExpired(now: Date): boolean {
@@ -37,7 +38,8 @@ export class Room {
   }
 
   /** Replaces the cached audience, and removes the connections that are no longer in it. */
-  applyAudience({ members, lastSequence }: Audience): void {
+  applyAudience({ members, participantIds, lastSequence }: Audience): void {
+    this.participantIds = participantIds;
     this.members = new Map(members.map((member) => [member.rider.id, member]));
     this.audienceExpiresAtMs = Math.min(
       ...members.map(({ plusExpiresAt }) => (plusExpiresAt ? Date.parse(plusExpiresAt) : Infinity)),
