@@ -2,8 +2,7 @@ module.exports = {
   globalSetup: './test/start-server.mjs',
   globalTeardown: './test/stop-server.mjs',
   maxWorkers: 2,
-  // The query cache sets timers that last for days.
-  forceExit: true,
+
   // The first test of a run waits for Babel to transform React Native.
   testTimeout: 180_000,
   projects: ['ios', 'android'].map((platform) => ({

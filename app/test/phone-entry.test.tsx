@@ -1,4 +1,5 @@
 import { beforeAll, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppRegistry, AppState } from 'react-native';
@@ -28,6 +29,13 @@ async function press(name) {
 beforeAll(() => {
   // The real server's replies arrive at any time, so they cannot be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // The query cache sets timers that last for days, which would keep Jest running.
+  timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+    clearTimeout,
+    setInterval,
+    clearInterval,
+  });
   globalThis.WebSocket = class extends WebSocket {
     constructor(url) {
       super(url);

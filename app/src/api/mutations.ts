@@ -23,7 +23,7 @@ export interface Write<Input = void> {
   variables: Input | undefined;
 }
 
-/** Every write marks every query as stale, so no list can miss a change. */
+/** Every write marks the cache as stale, so no list can miss a change. */
 export function useWrite<Input = void, Result = unknown>(
   write: (api: ApiClient, input: Input) => Promise<Result>,
   { updateCache, onSuccess, onDone, onError = showErrorToast }: WriteOptions<Input, Result> = {},

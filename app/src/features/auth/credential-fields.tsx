@@ -1,4 +1,8 @@
+import type { ComponentProps, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
+import { TextField } from '../../forms/fields';
 
 export const EMAIL_INPUT: TextInputProps = {
   inputMode: 'email',
@@ -11,7 +15,16 @@ export const PASSWORD_INPUT: TextInputProps = {
   autoComplete: 'current-password',
   autoCapitalize: 'none',
 };
-export const NEW_PASSWORD_INPUT: TextInputProps = {
-  ...PASSWORD_INPUT,
-  autoComplete: 'new-password',
-};
+export function NewPasswordField<Values extends FieldValues, Output>(
+  props: ComponentProps<typeof TextField<Values, Output>>,
+): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...PASSWORD_INPUT}
+      autoComplete="new-password"
+      hint={t('auth.passwordHint')}
+      {...props}
+    />
+  );
+}

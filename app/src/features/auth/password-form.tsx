@@ -7,7 +7,7 @@ import { useSchemaForm } from '../../forms/use-form';
 import { Button } from '../../ui/button';
 import { closeSheet } from '../../ui/sheet';
 import { showToast } from '../../ui/toast';
-import { NEW_PASSWORD_INPUT, PASSWORD_INPUT } from './credential-fields';
+import { NewPasswordField, PASSWORD_INPUT } from './credential-fields';
 
 export function PasswordForm(): ReactNode {
   const { t } = useTranslation();
@@ -33,13 +33,7 @@ export function PasswordForm(): ReactNode {
         name="currentPassword"
         label={t('auth.currentPassword')}
       />
-      <TextField
-        {...NEW_PASSWORD_INPUT}
-        control={control}
-        name="password"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-      />
+      <NewPasswordField control={control} name="password" label={t('auth.newPassword')} />
       <Button
         label={t('auth.savePassword')}
         isBusy={change.isPending}

@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../forms/use-form';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/tag';
 import { SubmitButton, useSignInRequest } from './auth-request';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './credential-fields';
+import { EMAIL_INPUT, NewPasswordField } from './credential-fields';
 
 function NewPasswordForm({
   email,
@@ -34,13 +34,7 @@ function NewPasswordForm({
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <TextField
-        {...NEW_PASSWORD_INPUT}
-        control={control}
-        name="password"
-        label={t('auth.newPassword')}
-        hint={t('auth.passwordHint')}
-      />
+      <NewPasswordField control={control} name="password" label={t('auth.newPassword')} />
       <SubmitButton
         label={t('auth.savePassword')}
         request={reset}

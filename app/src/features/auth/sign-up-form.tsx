@@ -7,7 +7,7 @@ import { getLanguage } from '../../i18n/format';
 import { ListRow } from '../../ui/list-row';
 import { openPolicies } from '../safety/policies';
 import { SubmitButton, useSignInRequest } from './auth-request';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './credential-fields';
+import { EMAIL_INPUT, NewPasswordField } from './credential-fields';
 
 export function SignUpForm(): ReactNode {
   const { t } = useTranslation();
@@ -28,13 +28,7 @@ export function SignUpForm(): ReactNode {
         autoCapitalize="words"
       />
       <TextField {...EMAIL_INPUT} control={control} name="email" label={t('common.email')} />
-      <TextField
-        {...NEW_PASSWORD_INPUT}
-        control={control}
-        name="password"
-        label={t('auth.password')}
-        hint={t('auth.passwordHint')}
-      />
+      <NewPasswordField control={control} name="password" label={t('auth.password')} />
       <ListRow
         icon="shield"
         title={t('safety.policies')}

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
 const RIDER_FIELDS = ['author', 'sender', 'host', 'owner', 'peer', 'rider'];
 
@@ -26,9 +26,13 @@ function omitItems(data: unknown, id: string): unknown {
   );
 }
 
+function matchMentions(id: string): QueryFilters {
+  return { predicate: ({ state }) => JSON.stringify(state.data ?? null).includes(id) };
+}
+
 /** Takes effect before the server answers, and holds offline afterwards. */
 export function pruneCachedLists(queryClient: QueryClient, id: string): void {
-  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll(matchMentions(id))) {
     queryClient.setQueryData(queryKey, omitItems(state.data, id), {
       updatedAt: state.dataUpdatedAt,
     });
@@ -40,7 +44,5 @@ export function dropCachedPages(queryClient: QueryClient, id: string): void {
   // A list may have been refetched before the server committed the change.
   pruneCachedLists(queryClient, id);
   // Removed without a refetch, because the screen that shows such a page is about to close.
-  queryClient.removeQueries({
-    predicate: ({ state }) => JSON.stringify(state.data ?? null).includes(id),
-  });
+  queryClient.removeQueries(matchMentions(id));
 }
