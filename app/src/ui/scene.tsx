@@ -73,7 +73,13 @@ export function Shade({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
-          <LinearGradient id={gradientId} x1="0" y1={edge === 'top' ? 0 : 1} x2="0" y2={0.45}>
+          <LinearGradient
+            id={gradientId}
+            x1="0"
+            y1={edge === 'top' ? 0 : 1}
+            x2="0"
+            y2={edge === 'top' ? 0.45 : 0.25}
+          >
             <Stop offset="0" stopColor="#063543" stopOpacity={0.85} />
             <Stop offset="1" stopColor="#063543" stopOpacity={0} />
           </LinearGradient>

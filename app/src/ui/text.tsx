@@ -57,7 +57,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
   growing: { flex: 1 },

@@ -91,7 +91,7 @@ export const riders = {
     sent: ['Withdraw request', 'Cancelar pedido'],
     connected: ['Remove connection', 'Remover conexão'],
   },
-  search: ['Search riders by name', 'Buscar velejadores por nome'],
+  search: ['Search riders by name', 'Buscar por nome'],
   verified: ['Verified', 'Verificado'],
   viewProfile: ['View profile', 'Ver perfil'],
 } as const;
