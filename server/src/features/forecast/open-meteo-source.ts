@@ -35,6 +35,16 @@ function sliceSeries(series: WindSeries, { startsAt, endsAt }: Interval): WindSe
   };
 }
 
+const latestSlices = new WeakMap<WindSeries, WindSeries | null>();
+
+/** Returns the same object for the same day, so that callers can cache by identity too. */
+function getCachedSlice(series: WindSeries, interval: Interval): WindSeries | null {
+  if (latestSlices.get(series)?.startsAt !== interval.startsAt.toISOString()) {
+    latestSlices.set(series, sliceSeries(series, interval));
+  }
+  return latestSlices.get(series) ?? null;
+}
+
 /** Fetches each cell of 0.01° at most once an hour. After a failure it serves the last answer. */
 export function createOpenMeteoSource({
   db,
@@ -71,7 +81,7 @@ export function createOpenMeteoSource({
         context: { center, now },
         forceRefresh: cached !== undefined && cached.refreshAt <= now,
       });
-      return series && sliceSeries(series, getForecastInterval(now, timeZone));
+      return series && getCachedSlice(series, getForecastInterval(now, timeZone));
     },
   };
 }

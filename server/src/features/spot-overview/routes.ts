@@ -10,7 +10,7 @@ import {
 import { spotPageSchema } from '@kitesurf/domain/spot-page';
 import type { Context } from '../../context';
 import { sendJsonText, type Api } from '../../platform/http/api';
-import { attachWind } from '../forecast/rounded-wind';
+import { serializeWithWind } from '../forecast/rounded-wind';
 import { createSpotReader } from './reader';
 
 export function registerSpotOverviewRoutes(api: Api, { db, forecast }: Context): void {
@@ -19,7 +19,10 @@ export function registerSpotOverviewRoutes(api: Api, { db, forecast }: Context):
 
   async function addWindToList(listJson: string, now: Date): Promise<string> {
     const page = JSON.parse(listJson) as Page<NearbySpot>;
-    return JSON.stringify({ ...page, items: await attachWind(forecast, page.items, now) });
+    const items = await Promise.all(
+      page.items.map(async (spot) => serializeWithWind(spot, await forecast.getWind(spot, now))),
+    );
+    return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`;
   }
 
   api.get(
