@@ -1,3 +1,4 @@
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
@@ -5,12 +6,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { spawn, type ChildProcess } from 'node:child_process';
+
 import getPort from 'get-port';
 import getProcessUsage from 'pidusage';
 
 export const PROJECT_ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 export const PROCESS_JWT_SECRET = 'a-secret-for-processes-on-loopback-only';
+// As in `npm start`.
+const NODE_ARGUMENTS = ['--max-old-space-size=1024', '--import', 'tsx'];
 const MAX_HEALTH_CHECKS = 1200;
 
 /** The production server, or another script that answers on `PORT`, as a real process on loopback. */
@@ -55,7 +58,7 @@ export class ServerProcess implements AsyncDisposable {
   async launch(): Promise<void> {
     const log = createWriteStream(path.join(this.directory, 'log'), { flags: 'a' });
     await once(log, 'open');
-    this.child = spawn(process.execPath, ['--import', 'tsx', this.script], {
+    this.child = spawn(process.execPath, [...NODE_ARGUMENTS, this.script], {
       cwd: PROJECT_ROOT,
       env: this.env,
       stdio: ['ignore', log, log],

@@ -57,15 +57,19 @@ export function selectSpotListJson({
   limit,
 }: SpotListRequest): RawBuilder<string> {
   const center = locateOrigin(origin);
+  // Ties are broken in a second sort, because the index can serve only a sort by distance alone.
   return sql`(
     select json_build_object(
       'items', coalesce(json_agg(${buildNearbySpot(viewer, center)}), '[]'),
       'nextCursor', case when count(*) = ${limit} then (${offset} + count(*))::text end
     )::text
     from (
-      select * from spots
-      where ${filter} and ${isSpotVisible(viewer)}
-      order by ${rankByDistance(eb.ref('spots.position'), center)}, spots.id
+      select * from (
+        select *, ${rankByDistance(eb.ref('spots.position'), center)} as distance_rank from spots
+        where ${filter} and ${isSpotVisible(viewer)}
+        order by distance_rank fetch first (${offset}::integer + ${limit}) rows with ties
+      ) as nearest
+      order by distance_rank, id
       offset ${offset} limit ${limit}
     ) as spots
   )`;

@@ -24,6 +24,7 @@ import { NO_CONTENT, type Api } from './api';
 import { handleError } from './error-handler';
 
 const MAX_BODY_BYTES = 64_000;
+const MAX_SYNC_COMPRESSION_BYTES = 256_000;
 const MAX_FRAME_BYTES = 8000;
 const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
 // Long enough for a 20 MB video on a weak connection.
@@ -119,7 +120,13 @@ export async function createApi(
       maxAge: 7200,
     });
   }
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // Under load, a compression stream for each response holds over 100 MB.
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+    zlibOptions: { level: 3 },
+  });
   await api.register(websocket, {
     options: { maxPayload: MAX_FRAME_BYTES },
     preClose: closeSockets,
