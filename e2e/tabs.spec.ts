@@ -112,9 +112,12 @@ test('a dragged highlight keeps its position after a reload', async ({ addRider,
   );
   await expect.poll(listIds).toHaveLength(3);
   const [red, green, blue] = await listIds();
+  await phone.waitUntilSaved(blue);
   await phone.open('/profile');
   await waitForContent(phone);
   await phone.getByRole('button', 'Photo 3').hover();
+  // The grid ignores a drag until it has measured its tiles, and gives no signal when it has.
+  await phone.page.waitForTimeout(2000);
   const { x, y } = await phone.getByRole('button', 'Photo 1').boundingBox();
   await phone.holdTouch({ x: x + 48, y: y + 48 }, { x: x + 270, y: y + 48 });
   await expect.poll(listIds).toEqual([green, blue, red]);
